@@ -1,0 +1,105 @@
+import { UNITS_BY_SYSTEM, shownIn } from "../../utils/input/units.js";
+import { addDays, utcMidnight, weekdaysFrom } from "../../utils/time/dates.js";
+import { MINUTE_MS, toTime } from "../../utils/time/minutes.js";
+
+const A_SUNDAY = "2023-01-01";
+
+const DATE_STYLES = {
+  day: { weekday: "long", day: "numeric", month: "long" },
+  shortDay: { weekday: "short", day: "numeric", month: "short" },
+  full: { day: "numeric", month: "long", year: "numeric" },
+  month: { month: "long", year: "numeric" },
+  weekday: { weekday: "long" },
+  shortWeekday: { weekday: "short" },
+  initial: { weekday: "narrow" },
+  time12: { hour: "numeric", minute: "2-digit", hour12: true },
+};
+
+// Formatters are slow to make, above all on Hermes.
+const formatters = new Map();
+
+function formatter(Kind, tag, style, options) {
+  const key = `${tag} ${style}`;
+  // Western digits and the Gregorian calendar in every language, as in the catalogues.
+  if (!formatters.has(key))
+    formatters.set(
+      key,
+      new Kind(`${tag.split("-u-")[0]}-u-ca-gregory-nu-latn`, options),
+    );
+  return formatters.get(key);
+}
+
+export function createFormat(
+  t,
+  { tag, deviceTag, unitSystem, uses24Hour, firstWeekday },
+) {
+  const instant = (ms, style) =>
+    formatter(Intl.DateTimeFormat, tag, style, {
+      ...DATE_STYLES[style],
+      timeZone: "UTC",
+    }).format(ms);
+  const number = (value, inTag = tag) =>
+    formatter(Intl.NumberFormat, inTag, "number").format(value);
+  const date = (day, style = "day") => instant(utcMidnight(day), style);
+  const weekday = (day, style = "weekday") =>
+    date(addDays(A_SUNDAY, day), style);
+  const amount = (stored, unit) =>
+    `${number(shownIn(unit, stored))} ${t(`units.${unit}`)}`;
+  const list = (texts) => texts.join(t("common.listSeparator"));
+
+  function duration(totalMinutes) {
+    const hours = t("units.hours", { count: Math.floor(totalMinutes / 60) });
+    const minutes = t("units.minutes", { count: totalMinutes % 60 });
+    if (totalMinutes < 60) return minutes;
+    return totalMinutes % 60 === 0
+      ? hours
+      : t("units.hoursAndMinutes", { hours, minutes });
+  }
+
+  return {
+    number,
+    date,
+    weekday,
+    amount,
+    list,
+    duration,
+    time: (minute) =>
+      uses24Hour
+        ? toTime(minute)
+        : instant(minute * MINUTE_MS, "time12").replace(" ", "\u00a0"),
+    volume: (ml, system = unitSystem) =>
+      amount(ml, UNITS_BY_SYSTEM[system].volume),
+    seconds: (count) =>
+      count > 60 && count % 60 === 0
+        ? duration(count / 60)
+        : amount(count, "s"),
+    countdown(ms) {
+      const seconds = Math.ceil(ms / 1000);
+      return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+    },
+    percent: (share) =>
+      formatter(Intl.NumberFormat, tag, "percent", { style: "percent" }).format(
+        share,
+      ),
+    price: ({ amount: value, currency }) =>
+      formatter(Intl.NumberFormat, tag, currency, {
+        style: "currency",
+        currency,
+      }).format(value),
+    /** As a field shows it for editing. */
+    typed: (value) =>
+      formatter(Intl.NumberFormat, tag, "typed", { useGrouping: false }).format(
+        value,
+      ),
+    weekdays: (days) =>
+      days.length === 7
+        ? t("common.everyDay")
+        : list(
+            weekdaysFrom(firstWeekday)
+              .filter((day) => days.includes(day))
+              .map((day) => weekday(day, "shortWeekday")),
+          ),
+    /** Where the comma is the decimal mark, spreadsheets split columns at semicolons. */
+    columnSeparator: () => (number(1.5, deviceTag).includes(",") ? ";" : ","),
+  };
+}
