@@ -1,0 +1,45 @@
+import { StyleSheet } from "react-native";
+import { useLocale } from "../../context/ThemeContext.js";
+import { SPACE } from "../../src/design/index.js";
+import { habitName, habitSummary } from "../../src/i18n/habitText.js";
+import { Column, Group, IconTile, Line, Row, Toggle } from "../ui/index.js";
+
+export default function HabitGroup({
+  plan,
+  habits,
+  onEdit,
+  onSwitch,
+  children,
+}) {
+  const locale = useLocale();
+  return (
+    <Group>
+      {habits.map((habit) => (
+        <Line key={habit.id} gap={null} style={styles.line}>
+          <Column fill>
+            <Row
+              strong
+              leading={
+                <IconTile
+                  icon={habit.category}
+                  color={habit.enabled ? habit.category : "muted"}
+                />
+              }
+              title={habitName(habit, locale)}
+              subtitle={habitSummary(plan, habit, locale)}
+              onPress={() => onEdit(habit)}
+            />
+          </Column>
+          <Toggle
+            label={habitName(habit, locale)}
+            value={habit.enabled}
+            onChange={(enabled) => onSwitch(habit, enabled)}
+          />
+        </Line>
+      ))}
+      {children}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({ line: { paddingEnd: SPACE.lg } });

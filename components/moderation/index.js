@@ -1,0 +1,1 @@
+export { default as ModerationCase } from "./ModerationCase.js";

@@ -1,0 +1,2 @@
+export { default as BarChart } from "./BarChart.js";
+export { default as Streaks } from "./Streaks.js";

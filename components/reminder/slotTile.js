@@ -1,0 +1,4 @@
+export const slotTile = ({ role, category }) => ({
+  icon: role === "wake" ? "wake" : category,
+  color: category,
+});

@@ -1,0 +1,2 @@
+export { default as StoreFilters } from "./StoreFilters.js";
+export { default as StoreList } from "./StoreList.js";

@@ -1,0 +1,3 @@
+export { default as DraftForm } from "./DraftForm.js";
+export { default as HabitPicker } from "./HabitPicker.js";
+export { default as PublishDialog } from "./PublishDialog.js";

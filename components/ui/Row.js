@@ -1,0 +1,69 @@
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../src/design/index.js";
+import Column from "./Column.js";
+import FieldError from "./FieldError.js";
+import Icon from "./Icon.js";
+import Line from "./Line.js";
+import Text from "./Text.js";
+import Touchable from "./Touchable.js";
+
+/** A line of a `Group`. Its children sit at the end, in place of the chevron of a row that can be pressed. */
+export default function Row({
+  title,
+  subtitle,
+  value,
+  leading,
+  error,
+  color,
+  strong,
+  byUser,
+  onPress,
+  children,
+  ...props
+}) {
+  const content = (
+    <Line>
+      {leading}
+      <Column fill>
+        <Text
+          variant={strong ? "strong" : "body"}
+          color={color}
+          byUser={byUser}
+        >
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="label" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {Boolean(value) && (
+        <Text variant="label" color="secondary" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {children ?? (onPress && <Icon name="forward" color="muted" size={18} />)}
+    </Line>
+  );
+  return onPress ? (
+    <Touchable {...props} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <Column {...props} gap="xs" style={styles.row}>
+      {content}
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 58,
+    justifyContent: "center",
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+  value: { maxWidth: "50%" },
+});

@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { tickSteps } from "../actions/answers.js";
+import { useApp } from "../context/AppContext.js";
+import {
+  advanceCountdown,
+  isRunning,
+  msLeft,
+  readyCountdown,
+  startedOrPaused,
+} from "../utils/checklists/countdown.js";
+import { useSeconds } from "./common/useSeconds.js";
+
+export function useChecklist(target, steps, stepsDone) {
+  const app = useApp();
+  const [started, setStarted] = useState(null);
+  const openSteps = steps.filter(({ id }) => !stepsDone.includes(id));
+  // A step that is ticked by hand takes its countdown with it.
+  const current = openSteps.find(({ id }) => id === started?.stepId);
+  const step = current ?? openSteps.find(({ durationSec }) => durationSec);
+  const countdown = current ? started : step && readyCountdown(step);
+
+  const save = (stepIds, isTicked) =>
+    tickSteps(app, target, stepIds, isTicked).catch(app.report);
+
+  const now = useSeconds(isRunning(countdown), (at) => {
+    const { finished, countdown: next } = advanceCountdown(
+      countdown,
+      openSteps,
+      at,
+    );
+    if (finished.length === 0) return;
+    setStarted(next);
+    save(finished, true);
+    app.system.buzz();
+  });
+
+  const idleState = current ? "paused" : "ready";
+  return {
+    steps,
+    stepsDone,
+    tick(stepIds, isTicked) {
+      if (stepIds.includes(started?.stepId)) setStarted(null);
+      save(stepIds, isTicked);
+    },
+    timer: step && {
+      step,
+      leftMs: msLeft(countdown, now),
+      state: isRunning(countdown) ? "running" : idleState,
+      toggle: () => setStarted(startedOrPaused(countdown, app.clock.now())),
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import { editSchedule } from "../actions/plan.js";
+import { useApp } from "../context/AppContext.js";
+import { useLocale } from "../context/ThemeContext.js";
+import { withHabitFields } from "../utils/plan/edits.js";
+import {
+  habitsOfLifestyle,
+  isBaseHabit,
+  isCustomHabit,
+} from "../utils/plan/habits.js";
+import { minuteOfRule } from "../utils/schedule/habitRules.js";
+import { layOutDay } from "../utils/schedule/layout.js";
+import { weekdayOf } from "../utils/time/dates.js";
+import { useAccess } from "./common/useAccess.js";
+import { useToday } from "./common/useToday.js";
+import { confirmAndRemoveLifestyle } from "./common/removeLifestyle.js";
+
+export function useHabits() {
+  const app = useApp();
+  const { t, text } = useLocale();
+  const { plan, today } = useToday();
+  const { isLocked } = useAccess();
+  const { frame, slots } = layOutDay(plan, weekdayOf(today));
+
+  const byTime = (habits) =>
+    habits.sort(
+      (first, second) =>
+        minuteOfRule(frame, first.params.rule) -
+        minuteOfRule(frame, second.params.rule),
+    );
+  const edit = ({ id }) =>
+    router.navigate(isLocked ? "/paywall" : `/habit/${id}`);
+
+  return {
+    t,
+    countToday: slots.length,
+    own: [
+      ...plan.habits.filter(isBaseHabit),
+      ...byTime(plan.habits.filter(isCustomHabit)),
+    ],
+    lifestyles: plan.lifestyles.map(({ id, title }) => ({
+      id,
+      title: text(title),
+      habits: byTime(habitsOfLifestyle(plan, id)),
+      open: () => router.navigate(`/lifestyle/${id}`),
+      remove: () => confirmAndRemoveLifestyle(app, id).catch(app.report),
+    })),
+    add: () => edit({ id: "new" }),
+    listProps: {
+      plan,
+      onEdit: edit,
+      onSwitch: ({ id }, enabled) =>
+        editSchedule(app, (current) =>
+          withHabitFields(current, [id], { enabled }),
+        ).catch(app.report),
+    },
+  };
+}

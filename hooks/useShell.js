@@ -1,0 +1,106 @@
+import { router } from "expo-router";
+import { useEffect, useMemo } from "react";
+import { loadTemplates } from "../actions/lifestyles.js";
+import { setDamagedAside } from "../actions/recovery.js";
+import { respondToReminder } from "../actions/reminders.js";
+import { LANGUAGES } from "../constants/options.js";
+import { useApp, useSignal, useStored } from "../context/AppContext.js";
+import { useLocale } from "../context/ThemeContext.js";
+import { errorText } from "../src/i18n/errorText.js";
+import { loadCatalogue } from "../src/i18n/loadCatalogue.js";
+import { watch } from "../utils/common/signal.js";
+import { confirm } from "./common/ask.js";
+import { reminderHref } from "./common/navigation.js";
+
+const TOAST_MS = 8000;
+const PREFETCH_AFTER_MS = 200;
+
+function useToast() {
+  const app = useApp();
+  const locale = useLocale();
+  const toast = useSignal(app.toast);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => app.toast.set(null), TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [app, toast]);
+
+  return useMemo(() => {
+    if (!toast) return null;
+    const { error, message, undo } = toast;
+    const onClose = () => app.toast.set(null);
+    const offer = (key, job) => ({
+      title: locale.t(key),
+      onPress: () => (onClose(), job().catch(app.report)),
+    });
+    const setAside = async () =>
+      (await confirm(app, "setAside")) &&
+      setDamagedAside(app, error.details.name);
+    return error
+      ? {
+          isError: true,
+          message: errorText(error, locale),
+          action:
+            error.code === "storage_damaged" &&
+            offer("confirm.setAside.action", setAside),
+          onClose,
+        }
+      : { message, action: undo && offer("common.undo", undo), onClose };
+  }, [app, toast, locale]);
+}
+
+/** Where the app takes the user by itself: a notification, an ended session, an ended trial. */
+function useDetours() {
+  const app = useApp();
+  useEffect(() => {
+    async function respond(response) {
+      const isAnswered = await respondToReminder(app, response).catch(
+        app.report,
+      );
+      if (!isAnswered && response.slot && app.store.get().plan)
+        router.push(reminderHref(response.slot));
+    }
+    function showPaywall() {
+      if (app.toast.get()?.error?.code !== "locked") return;
+      app.toast.set(null);
+      router.navigate("/paywall");
+    }
+    const isExpired = () => app.store.get().docs.sync.session === "expired";
+    const stops = [
+      app.scheduler.onResponse(respond),
+      app.toast.subscribe(showPaywall),
+      watch(
+        app.store,
+        () => [isExpired()],
+        () => isExpired() && router.navigate("/sign-in"),
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [app]);
+}
+
+/** In a browser, what loads late must arrive before the connection goes. A miss is tried again on use. */
+function usePrefetch(loadSheet) {
+  const { i18n } = useApp();
+  useEffect(() => {
+    const prefetch = () =>
+      Promise.allSettled([
+        loadTemplates(),
+        loadSheet(),
+        ...LANGUAGES.map((language) => loadCatalogue(i18n, language)),
+      ]);
+    const timer = setTimeout(prefetch, PREFETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [i18n, loadSheet]);
+}
+
+export function useShell(loadSheet) {
+  useDetours();
+  usePrefetch(loadSheet);
+  return {
+    hasPlan: useStored(({ plan }) => plan !== null),
+    question: useSignal(useApp().question),
+    toast: useToast(),
+  };
+}
