@@ -1,5 +1,5 @@
-import expo from "eslint-config-expo/flat.js";
 import { defineConfig } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
 
 const SHARED = ["src/i18n", "utils", "constants"];

@@ -11,9 +11,9 @@ import {
 import { minuteOfRule } from "../utils/schedule/habitRules.js";
 import { layOutDay } from "../utils/schedule/layout.js";
 import { weekdayOf } from "../utils/time/dates.js";
+import { confirmAndRemoveLifestyle } from "./common/removeLifestyle.js";
 import { useAccess } from "./common/useAccess.js";
 import { useToday } from "./common/useToday.js";
-import { confirmAndRemoveLifestyle } from "./common/removeLifestyle.js";
 
 export function useHabits() {
   const app = useApp();

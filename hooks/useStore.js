@@ -7,8 +7,8 @@ import { searchableTexts } from "../src/i18n/lifestyleText.js";
 import { matchesSearch } from "../utils/lifestyles/search.js";
 import { goTo } from "./common/navigation.js";
 import { useLoaded } from "./common/useLoaded.js";
-import { useProducts } from "./common/useProducts.js";
 import { useOnReturn } from "./common/useOnReturn.js";
+import { useProducts } from "./common/useProducts.js";
 
 const TYPING_PAUSE_MS = 250;
 

@@ -1,5 +1,5 @@
-import { addDays, utcDateOf } from "../utils/time/dates.js";
 import { unique } from "../utils/common/collections.js";
+import { addDays, utcDateOf } from "../utils/time/dates.js";
 import {
   docId,
   isMonthDoc,

@@ -1,10 +1,10 @@
 import { memo } from "react";
 import { useLocale } from "../../context/ThemeContext.js";
+import { tagName } from "../../src/i18n/lifestyleText.js";
 import {
   dailyItemCount,
   firstSentence,
 } from "../../utils/lifestyles/content.js";
-import { tagName } from "../../src/i18n/lifestyleText.js";
 import { Card, Column, IconTile, Line, Text, Touchable } from "../ui/index.js";
 import { lifestyleTile } from "./lifestyleTile.js";
 

@@ -1,7 +1,7 @@
 import { checkPermission, rebuildReminders } from "../../actions/reminders.js";
+import { dayLogIn, todayIn } from "../../storage/state.js";
 import { watch } from "../../utils/common/signal.js";
 import { HOUR_MS } from "../../utils/time/minutes.js";
-import { dayLogIn, todayIn } from "../../storage/state.js";
 import { onBackground, onForeground } from "./appState.js";
 import { createLaterJob } from "./later.js";
 

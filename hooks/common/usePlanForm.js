@@ -3,8 +3,8 @@ import { useCallback, useRef, useState } from "react";
 import { HIGH_WATER_TARGET_ML } from "../../constants/limits.js";
 import { useApp } from "../../context/AppContext.js";
 import { useLocale } from "../../context/ThemeContext.js";
-import { withParams, withProfile } from "../../utils/plan/edits.js";
 import { canPreview } from "../../utils/plan/drafts.js";
+import { withParams, withProfile } from "../../utils/plan/edits.js";
 import { isNewHighTarget, waterTargetMl } from "../../utils/schedule/water.js";
 import { ask } from "./ask.js";
 

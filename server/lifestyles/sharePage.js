@@ -1,7 +1,7 @@
 import escape from "escape-html";
+import { MARK_DOTS } from "../../constants/mark.js";
 import { PALETTES } from "../../constants/palettes.js";
 import { ruleAndDays, tagName } from "../../src/i18n/lifestyleText.js";
-import { MARK_DOTS } from "../../constants/mark.js";
 
 const variables = (palette) =>
   Object.entries(palette)

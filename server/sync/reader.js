@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { MAX_BODY_BYTES } from "../../constants/limits.js";
 import { groupBy } from "../../utils/common/collections.js";
 import { Refusal } from "../../utils/common/refusal.js";
@@ -6,7 +7,6 @@ import { tallyOf, withTally } from "../../utils/progress/tally.js";
 import { dateOfKey } from "../../utils/records/keys.js";
 import { addDays, monthOf, utcDateOf } from "../../utils/time/dates.js";
 import { RECORD_COLUMNS, recordOf } from "./rows.js";
-import { setImmediate as letOthersRun } from "node:timers/promises";
 
 const PAGE_RECORDS = 1000;
 // History keys start with a digit and plan keys with a letter.

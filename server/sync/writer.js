@@ -1,8 +1,8 @@
 import * as v from "valibot";
+import { Refusal } from "../../utils/common/refusal.js";
 import { idOfKey, kindOf } from "../../utils/records/keys.js";
 import { receiveRecord } from "../../utils/records/receive.js";
 import { StampedRecord } from "../../utils/schemas/record.js";
-import { Refusal } from "../../utils/common/refusal.js";
 import { RECORD_COLUMNS, recordOf } from "./rows.js";
 
 export const MAX_ACCOUNT_BYTES = 200 * 1024 * 1024;

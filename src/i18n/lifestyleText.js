@@ -1,5 +1,5 @@
-import { COMMON_TAGS } from "../../constants/options.js";
 import { MESSAGE_VARIANTS } from "../../constants/limits.js";
+import { COMMON_TAGS } from "../../constants/options.js";
 import { foldText } from "../../utils/lifestyles/search.js";
 import { slotChecklist, slotTitle } from "./slotText.js";
 

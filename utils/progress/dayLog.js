@@ -1,7 +1,7 @@
 import { memoize } from "../common/collections.js";
+import { isBaseHabit } from "../plan/habits.js";
 import { idOfKey, kindOf } from "../records/keys.js";
 import { readSlotId } from "../schedule/slotIds.js";
-import { isBaseHabit } from "../plan/habits.js";
 
 const NO_RECORDS = {};
 

@@ -1,6 +1,6 @@
+import { memoize } from "../common/collections.js";
 import { addDays, laterOf, weekdayOf } from "../time/dates.js";
 import { instantOf, localDate } from "../time/zones.js";
-import { memoize } from "../common/collections.js";
 import { dayFrame } from "./frame.js";
 import { timetableOn } from "./timetable.js";
 
