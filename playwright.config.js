@@ -1,0 +1,32 @@
+import { defineConfig } from "@playwright/test";
+import { chromiumPath } from "./scripts/chromium.js";
+import {
+  API_PORT,
+  APP_PORT,
+  APP_URL,
+} from "./test/browser/support/addresses.js";
+
+export default defineConfig({
+  testDir: "test/browser",
+  globalSetup: "./test/browser/support/globalSetup.js",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: { executablePath: chromiumPath() },
+  },
+  webServer: {
+    command: "npm run preview",
+    url: APP_URL,
+    timeout: 600_000,
+    env: {
+      PORT: String(APP_PORT),
+      API_PORT: String(API_PORT),
+      DEV_DATABASE_PATH: ":memory:",
+    },
+  },
+});

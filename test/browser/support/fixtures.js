@@ -1,0 +1,51 @@
+import { test as baseTest, expect } from "@playwright/test";
+import { launchAppWithPlan } from "../../helpers/testApp.js";
+import { API_URL } from "./addresses.js";
+import { createPhoneContext } from "./phoneContext.js";
+
+/** Chromium itself logs each API request that fails or returns 4xx, which the app handles. */
+const isApiNetworkLog = (message) => message.location().url.startsWith(API_URL);
+
+/** The app prefetches its lazy chunks. A phone has them in its bundle, so offline tests wait for them. */
+const waitForLazyChunks = (page) => page.waitForLoadState("networkidle");
+
+export const test = baseTest.extend({
+  /** `openPhone({ path, ...options })` opens the app on a new device. Console errors and warnings fail the test. */
+  openPhone: async ({ browser }, provideFixture) => {
+    const contexts = [];
+    const consoleErrors = [];
+
+    await provideFixture(async ({ path = "/", ...options } = {}) => {
+      const context = await createPhoneContext(browser, options);
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on("pageerror", (error) => consoleErrors.push(error.stack));
+      page.on("console", (message) => {
+        const isErrorOrWarning = ["error", "warning"].includes(message.type());
+        if (isErrorOrWarning && !isApiNetworkLog(message))
+          consoleErrors.push(message.text());
+      });
+      await page.goto(path);
+      return page;
+    });
+
+    for (const context of contexts) await context.close();
+    expect(consoleErrors).toEqual([]);
+  },
+
+  /** Home on the Quick Start plan, before the first reminder. */
+  homePage: async ({ openPhone }, provideFixture) => {
+    await provideFixture(
+      await openPhone({ seedApp: await launchAppWithPlan() }),
+    );
+  },
+});
+
+export async function disconnectNetwork(page) {
+  await waitForLazyChunks(page);
+  await page.context().setOffline(true);
+}
+
+export const reconnectNetwork = (page) => page.context().setOffline(false);
+
+export { expect };
