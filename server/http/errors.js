@@ -1,7 +1,7 @@
 import { Refusal } from "../../utils/common/refusal.js";
 import { parseOrRefuse } from "../../utils/schemas/basics.js";
 
-const STATUS_BY_CODE = {
+export const STATUS_BY_CODE = {
   invalid_request: 400,
   wrong_code: 400,
   code_expired: 400,
