@@ -12,7 +12,7 @@ import { timetableOn } from "../utils/schedule/timetable.js";
 import { addDays, laterOf, weekdayOf } from "../utils/time/dates.js";
 import { wallPositionAt } from "../utils/time/zones.js";
 
-const DAYS_AWAY_TO_GREET = 3;
+const MIN_INACTIVE_DAYS_FOR_GREETING = 3;
 
 /** Among phones that only sat idle, the one with the newer plan wins. */
 export const idleStamp = (tx) =>
@@ -60,30 +60,34 @@ export async function refitToday(tx, plan, moment, stamp) {
   await saveChanges(tx, changes, moment.now);
 }
 
-async function noteOpening(tx, moment) {
+/** Stores the last opened date and time zone, which the greeting and the scheduler read. */
+async function recordAppOpen(tx, moment) {
   const today = todayIn(tx.state, moment);
   const { opened, timeZone, rungThrough } = await tx.read("local");
+
   if (opened?.date !== today) {
-    const daysSince = talliesBetween(
+    const talliesSinceLastOpen = talliesBetween(
       tx.state.totals,
       addDays(opened?.date ?? today, 1),
-      today,
+      addDays(today, -1),
     );
-    const daysAway = daysSince.filter(
+    const inactiveDayCount = talliesSinceLastOpen.filter(
       (tally) => dayStateOf(tally) === "empty",
     ).length;
     await tx.assign("local", {
       opened: { date: today, at: moment.now },
-      greetOn: daysAway >= DAYS_AWAY_TO_GREET ? today : null,
+      greetOn:
+        inactiveDayCount >= MIN_INACTIVE_DAYS_FOR_GREETING ? today : null,
     });
   }
+
   if (timeZone !== moment.timeZone) {
-    const reached = timeZone
+    const wallTimeInPreviousZone = timeZone
       ? wallPositionAt({ now: moment.now, timeZone })
       : 0;
     await tx.assign("local", {
       timeZone: moment.timeZone,
-      rungThrough: Math.max(rungThrough, reached),
+      rungThrough: Math.max(rungThrough, wallTimeInPreviousZone),
     });
   }
 }
@@ -95,7 +99,7 @@ export const openDay = ({ store, present }) =>
     const moment = present();
     await recordUnseenDays(tx, moment);
     await refitToday(tx, tx.state.plan, moment, idleStamp(tx));
-    await noteOpening(tx, moment);
+    await recordAppOpen(tx, moment);
   });
 
 export const dismissGreeting = ({ store }) =>
