@@ -6,6 +6,7 @@ import { dayLogOf } from "../../utils/progress/dayLog.js";
 import { tallyOf, withTally } from "../../utils/progress/tally.js";
 import { dateOfKey } from "../../utils/records/keys.js";
 import { addDays, monthOf, utcDateOf } from "../../utils/time/dates.js";
+import { createCursorValidator } from "./cursorValidator.js";
 import { RECORD_COLUMNS, recordOf } from "./rows.js";
 
 const PAGE_RECORDS = 1000;
@@ -14,9 +15,7 @@ const AFTER_HISTORY = ":";
 const AFTER_ALL = "~";
 
 export function createSyncReader({ db, clock }) {
-  const lastCursor = db
-    .prepare("SELECT sync_cursor FROM accounts WHERE id = ?")
-    .pluck();
+  const isIssuedCursor = createCursorValidator({ db, clock });
   const since = db.prepare(
     `SELECT ${RECORD_COLUMNS}, cursor FROM records WHERE account_id = ? AND cursor > ? ORDER BY cursor`,
   );
@@ -58,7 +57,7 @@ export function createSyncReader({ db, clock }) {
 
   return {
     page(accountId, cursor) {
-      if (cursor > lastCursor.get(accountId)) throw new Refusal("cursor_ahead");
+      if (!isIssuedCursor(accountId, cursor)) throw new Refusal("cursor_ahead");
       const page = { records: [], cursor, more: false };
       let size = 0;
       for (const row of since.iterate(accountId, cursor)) {

@@ -140,8 +140,11 @@ test("after the server is restored from a backup, every device uploads what was 
   await syncApp(secondDevice);
 
   await server.close();
-  server = await startTestServer({ db: new Database(databaseBackup) });
   server.clock.advanceTime(HOUR_MS);
+  server = await startTestServer({
+    db: new Database(databaseBackup),
+    clock: server.clock,
+  });
   await syncBothDevices();
 
   const newDevice = await launchTestApp(getBackendServices(server));
