@@ -75,7 +75,7 @@ export function restoreBackup(
     await replacePlan(tx, keepingStarts(plan, tx.state.plan), present());
   }
   return store.transact(restore, {
-    together: true,
+    isAtomic: true,
     onProgress: (share) => onProgress(0.5 + share / 2),
   });
 }

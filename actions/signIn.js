@@ -58,7 +58,7 @@ async function joinAccount(
     );
   }
 
-  await store.transact(join, { together: true });
+  await store.transact(join, { isAtomic: true });
   if (setAside) await store.updateDevice({ discarding: setAside });
   return true;
 }

@@ -3,6 +3,7 @@ import { decodeDoc, encodeDoc } from "./documents.js";
 
 const STAGED = "staged/";
 const COMMITTED = "committed";
+const TOMBSTONE = "deleted";
 
 const refusing = (code) => async (work) => {
   try {
@@ -32,9 +33,11 @@ export function createShelf(disk, prefix) {
     for (const name of await names(under)) await remove(under + name);
   }
 
-  async function unstage() {
+  async function applyStagedWrites() {
     for (const name of await names(STAGED)) {
-      await setText(name, await getText(STAGED + name));
+      const stagedText = await getText(STAGED + name);
+      if (stagedText === TOMBSTONE) await remove(name);
+      else await setText(name, stagedText);
       await remove(STAGED + name);
     }
     await remove(COMMITTED);
@@ -47,19 +50,22 @@ export function createShelf(disk, prefix) {
     write: (name, doc) =>
       doc === null ? remove(name) : setText(name, encodeDoc(name, doc)),
 
-    /** All or none: the documents wait under other names until one write commits them. */
-    async writeTogether(docs, onProgress) {
+    /** Stages each [name, doc] of `docs`, then commits them with one write. A null doc is deleted. */
+    async writeAtomically(docs, onProgress) {
       for (const [index, [name, doc]] of docs.entries()) {
-        await setText(STAGED + name, encodeDoc(name, doc));
+        await setText(
+          STAGED + name,
+          doc === null ? TOMBSTONE : encodeDoc(name, doc),
+        );
         await onProgress?.((index + 1) / docs.length);
       }
       await setText(COMMITTED, "true");
-      await unstage();
+      await applyStagedWrites();
     },
 
-    /** Finishes or drops a `writeTogether` that was cut short. */
-    async recover() {
-      if (await getText(COMMITTED)) await unstage();
+    /** Rolls an interrupted `writeAtomically` forward if it committed, and back otherwise. */
+    async recoverStagedWrites() {
+      if (await getText(COMMITTED)) await applyStagedWrites();
       else await removeAll(STAGED);
     },
 

@@ -4,7 +4,7 @@ import { createTurns } from "../utils/common/turns.js";
 import { highestStamp } from "../utils/records/stamps.js";
 import { blankDoc, inWriteOrder } from "./documents.js";
 import { monthsAround, readForLaunch } from "./launch.js";
-import { holdsRecords, isMonthDoc } from "./names.js";
+import { holdsRecords, isMonthDoc, isPlanDoc } from "./names.js";
 import { recordsIn } from "./records.js";
 import { createSpaces } from "./spaces.js";
 import { emptyState, withDocs } from "./state.js";
@@ -36,7 +36,7 @@ export function createStore({ disk, makeId, now }) {
     // The fault screen needs the language and theme, should the rest prove unreadable.
     if (!state.get().device.id) state.set(base);
     const opening = spaces.shelfOf(base.device.space);
-    await opening.recover();
+    await opening.recoverStagedWrites();
     const tx = createTransaction(opening, base, stamps);
     const before =
       base.device.space === state.get().device.space ? state.get() : base;
@@ -60,10 +60,13 @@ export function createStore({ disk, makeId, now }) {
     publish({ ...before, device: base.device }, Object.fromEntries(docs));
   }
 
-  async function save(tx, { together, onProgress }) {
+  async function commitTransaction(tx, { isAtomic, onProgress }) {
     for (const [name, doc] of mendedTotals) await shelf.write(name, doc);
     mendedTotals = new Map();
-    if (together) return shelf.writeTogether([...tx.changed], onProgress);
+    // No write order is safe for both adding and removing a lifestyle.
+    const spansPlanDocs = [...tx.changed.keys()].filter(isPlanDoc).length > 1;
+    if (isAtomic || spansPlanDocs)
+      return shelf.writeAtomically([...tx.changed], onProgress);
     const months = [...tx.changed.keys()].filter(isMonthDoc);
     if (months.length > 0)
       await tx.update("touched", (stored) =>
@@ -73,14 +76,14 @@ export function createStore({ disk, makeId, now }) {
       await shelf.write(name, doc);
   }
 
-  /** Runs `work(tx)` and saves what it wrote: in a safe order, or `together`, all or none. */
+  /** Runs `work(tx)` and commits its writes in a crash-safe order, or all at once with `options.isAtomic`. */
   const transact = (work, options = {}) =>
     inTurn(async () => {
       if (!shelf) await load();
       const tx = createTransaction(shelf, state.get(), stamps);
       const result = await work(tx);
       try {
-        if (tx.changed.size > 0) await save(tx, options);
+        if (tx.changed.size > 0) await commitTransaction(tx, options);
       } catch (fault) {
         // Some writes may have landed. If they cannot be read now, the next transaction tries again.
         await load().catch(() => {});

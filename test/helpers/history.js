@@ -73,7 +73,7 @@ export async function launchAppWithHistory({
   );
 
   await app.store.transact((transaction) => putRecords(transaction, records), {
-    together: true,
+    isAtomic: true,
   });
   await startPlan(app, plan);
   await openDay(app);
