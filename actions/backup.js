@@ -48,7 +48,7 @@ export async function exportHistory(
 export async function chooseBackup({ files }, onProgress) {
   const file = await files.pick();
   if (file?.size > MAX_BACKUP_BYTES) throw new Refusal("backup_too_large");
-  return file && readBackup(await file.text(), onProgress);
+  return file && readBackup(await file.arrayBuffer(), onProgress);
 }
 
 /** Neither a restore nor its undo can move dot 1 or the trial later. */

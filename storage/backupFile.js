@@ -41,10 +41,18 @@ export async function writeBackup(tx, now, onProgress) {
   });
 }
 
-function parseFile(text) {
+/** `fatal` rejects other encodings, which would otherwise corrupt non-ASCII titles. */
+function decodeUtf8(fileBytes) {
   try {
-    // Trimming also drops a byte-order mark.
-    return JSON.parse(text.trim());
+    return new TextDecoder("utf-8", { fatal: true }).decode(fileBytes);
+  } catch (cause) {
+    throw new Refusal("backup_encoding", {}, { cause });
+  }
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
   } catch (cause) {
     throw new Refusal(
       text.includes(SIGNATURE) ? "backup_truncated" : "backup_foreign",
@@ -54,9 +62,9 @@ function parseFile(text) {
   }
 }
 
-/** Checks every record, and gives { exportedAt, plan, history, drafts }. */
-export async function readBackup(text, onProgress) {
-  const file = parseFile(text);
+/** Validates every record in `fileBytes` and returns { exportedAt, plan, history, drafts }. */
+export async function readBackup(fileBytes, onProgress) {
+  const file = parseJson(decodeUtf8(fileBytes));
   if (file?.format !== SIGNATURE) throw new Refusal("backup_foreign");
   if (file.version > FORMAT_VERSION) throw new Refusal("backup_newer");
   try {

@@ -37,6 +37,8 @@ export const errors = {
   storage_newer:
     "This data was saved by a newer Dotwell. Update the app to open it.",
 
+  backup_encoding:
+    "This file isn’t UTF-8 text. Choose a Dotwell backup, or save it again as UTF-8.",
   backup_foreign: "This file isn’t a Dotwell backup.",
   backup_truncated:
     "This backup is incomplete or no longer valid JSON. Try copying the file again.",

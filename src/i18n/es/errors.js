@@ -40,6 +40,8 @@ export const errors = {
   storage_newer:
     "Estos datos se guardaron con una versión más reciente de Dotwell. Actualiza la app para abrirlos.",
 
+  backup_encoding:
+    "Este archivo no es texto en UTF-8. Elige una copia de Dotwell o vuelve a guardarlo como UTF-8.",
   backup_foreign: "Este archivo no es una copia de seguridad de Dotwell.",
   backup_truncated:
     "Esta copia está incompleta o ya no es un JSON válido. Intenta copiar el archivo de nuevo.",

@@ -41,6 +41,8 @@ export const errors = {
   storage_newer:
     "Ces données viennent d’une version plus récente de Dotwell. Mettez l’appli à jour pour les ouvrir.",
 
+  backup_encoding:
+    "Ce fichier n’est pas un texte en UTF-8. Choisissez une sauvegarde Dotwell, ou réenregistrez-le en UTF-8.",
   backup_foreign: "Ce fichier n’est pas une sauvegarde Dotwell.",
   backup_truncated:
     "Cette sauvegarde est incomplète ou n’est plus un fichier JSON valide. Essayez de copier à nouveau le fichier.",
