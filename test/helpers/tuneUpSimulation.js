@@ -11,7 +11,10 @@ import { createRandom } from "./random.js";
 import { THURSDAY, TODAY } from "./time.js";
 
 const PLAN = buildPlan();
-const SLOT_IDS = layOutDay(PLAN, THURSDAY).slots.map(({ id }) => id);
+// The cutoff is its habit's only slot, so missing it is the "ignored" pattern.
+const SLOT_IDS = layOutDay(PLAN, THURSDAY)
+  .slots.filter(({ role }) => role !== "cutoff")
+  .map(({ id }) => id);
 
 /** Returns { date: log } for the `dayCount` days before today. */
 export function buildDayLogs(chooseAnswer, dayCount = 14) {

@@ -50,6 +50,14 @@ test("an ignored habit gets a lighter setting", () => {
   ]);
 });
 
+test("a missed wake reminder does not mark the whole sleep habit as ignored", () => {
+  const isMissed = ({ role }, date) =>
+    role === "wake" || (role === "screensOff" && date >= "2027-01-03");
+  expect(
+    getSuggestion((slot, date) => (isMissed(slot, date) ? null : DONE)).id,
+  ).toBe("missed:sleep.wake.1");
+});
+
 test("under 7 days of use give no suggestion", () => {
   expect(getSuggestion(missFirstBreak, { dayCount: 6 })).toBeNull();
 });
