@@ -1,0 +1,148 @@
+import { launchAppWithPlan } from "../helpers/testApp.js";
+import { API_URL } from "./support/addresses.js";
+import { disconnectNetwork, expect, test } from "./support/fixtures.js";
+import {
+  WITH_DEV_TOOLS,
+  adoptOpenLifestyle,
+  completeQuickStart,
+  openLifestyle,
+} from "./support/flows.js";
+import {
+  clickButton,
+  clickRow,
+  getButton,
+  getDialog,
+  getField,
+  getHeading,
+  getLifestyleCards,
+  getReminderRows,
+  getScreen,
+  openTab,
+  selectOption,
+} from "./support/locators.js";
+
+const openAfterTrial = async (openPhone, path) =>
+  openPhone({
+    ...WITH_DEV_TOOLS,
+    seedApp: await launchAppWithPlan(),
+    localTime: "2027-01-22T06:00",
+    path,
+  });
+
+test("a tag filters templates and community routines", async ({
+  homePage: page,
+}) => {
+  await openTab(page, "Store");
+  await selectOption(page, "Strength");
+  await expect(getLifestyleCards(page)).toHaveText([
+    /Strength Foundations/,
+    /Living Room Strength/,
+  ]);
+});
+
+test("a template can be adopted offline", async ({ homePage: page }) => {
+  await disconnectNetwork(page);
+  await openLifestyle(page, "Morning Runner");
+  await adoptOpenLifestyle(page);
+  await expect(getReminderRows(page)).toHaveCount(26);
+});
+
+test("the adoption preview marks a moved item", async ({ homePage: page }) => {
+  await openLifestyle(page, "Morning Runner");
+  await clickButton(page, "Adopt");
+  await expect(getDialog(page)).toContainText("New · Moved from 07:3007:35");
+});
+
+test("adopting again warns that edits to the items are replaced", async ({
+  homePage: page,
+}) => {
+  await openLifestyle(page, "Morning Runner");
+  await adoptOpenLifestyle(page);
+  await openLifestyle(page, "Morning Runner");
+  await clickButton(page, "Adopt again");
+  await expect(getDialog(page)).toContainText(
+    "will be replaced by the originals",
+  );
+});
+
+test("removing a lifestyle can re-enable the habits that it replaced", async ({
+  homePage: page,
+}) => {
+  await openLifestyle(page, "Daily Calm");
+  await adoptOpenLifestyle(page, "Replace");
+  await openTab(page, "Habits");
+  await clickButton(page, "Remove lifestyle");
+  await clickButton(page, "Remove and switch them back on");
+  await expect(getScreen(page)).toContainText("23 reminders today");
+});
+
+test("buying a paid lifestyle allows its adoption, with steps", async ({
+  homePage: page,
+}) => {
+  await openLifestyle(page, "Desk Posture Reset");
+  await clickRow(page, "Buy ·");
+  await adoptOpenLifestyle(page);
+  await expect(getReminderRows(page, "Neck and shoulders")).toContainText(
+    "Workout",
+  );
+});
+
+for (const purchaseOutcome of ["cancel", "fail"]) {
+  test(`a purchase with the outcome "${purchaseOutcome}" reports that nothing changed`, async ({
+    openPhone,
+  }) => {
+    const page = await openPhone({
+      seedApp: await launchAppWithPlan(),
+      devSettings: { purchaseOutcome },
+      path: "/lifestyle/sample-2",
+    });
+    await clickRow(page, "Buy ·");
+    await expect(page.getByRole("alert")).toContainText("Nothing has changed");
+    await expect(getButton(page, "Adopt")).toBeHidden();
+  });
+}
+
+test("a direct link to an editor opens the Paywall until the user subscribes", async ({
+  openPhone,
+}) => {
+  const page = await openAfterTrial(openPhone, "/habit/hydration");
+  await clickRow(page, "Monthly");
+  await expect(getHeading(page, "You’re subscribed")).toBeVisible();
+  await page.goto("/habit/hydration");
+  await expect(getField(page, "Weight")).toBeVisible();
+});
+
+test("Restore brings back a subscription after a reinstall", async ({
+  openPhone,
+}) => {
+  const page = await openAfterTrial(openPhone, "/paywall");
+  await clickRow(page, "Annual");
+  await clickButton(page, "Dev tools");
+  await clickRow(page, "Forget purchases");
+  await clickButton(getDialog(page), "Close");
+  await expect(getScreen(page)).toContainText("Your trial has ended");
+  await clickButton(page, "Restore");
+  await expect(getScreen(page)).toContainText("Annual, until 22 January 2028");
+});
+
+test("a shared link opens the detail after the quiz", async ({ openPhone }) => {
+  const page = await openPhone({ path: `${API_URL}/l/sample-1` });
+  await page.getByRole("link", { name: "Open in Dotwell" }).click();
+  await completeQuickStart(page);
+  await expect(getHeading(page, "Deep Work Days")).toBeVisible();
+});
+
+test("Share gives the link", async ({ homePage: page }) => {
+  await openLifestyle(page, "Deep Work Days");
+  await clickButton(page, "Share");
+  await expect(page.getByRole("status")).toContainText(`${API_URL}/l/sample-1`);
+});
+
+test("blocking a creator removes their routines from the Store", async ({
+  homePage: page,
+}) => {
+  await openLifestyle(page, "Deep Work Days");
+  await clickButton(page, "Block this creator");
+  await clickButton(getDialog(page), "Block this creator");
+  await expect(getScreen(page)).toContainText("Nothing matches");
+});
