@@ -1,4 +1,6 @@
 import "@expo/metro-runtime";
+// Hermes does not implement Intl.PluralRules.
+import "intl-pluralrules";
 import { registerRootComponent } from "expo";
 import { createDeviceServices } from "./device/index.js";
 import Root from "./Root.js";

@@ -1,5 +1,4 @@
 import { MAX_BACKUP_BYTES } from "../constants/limits.js";
-import { historyCsv, historyRows } from "../src/i18n/historyCsv.js";
 import { readBackup, writeBackup } from "../storage/backupFile.js";
 import { isMonthDoc } from "../storage/names.js";
 import { enqueue } from "../storage/queue.js";
@@ -28,6 +27,7 @@ export async function exportHistory(
   { store, files, present, locale },
   onProgress,
 ) {
+  const { historyCsv, historyRows } = await import("../src/i18n/historyCsv.js");
   const moment = present();
   const today = todayIn(store.get(), moment);
   const names = (await store.transact((tx) => tx.names())).filter(isMonthDoc);

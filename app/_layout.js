@@ -1,6 +1,5 @@
 import { Stack } from "expo-router";
 import { Shell } from "../components/shell/index.js";
-import { loadSheet } from "../components/ui/loadSheet.js";
 import { useShell } from "../hooks/useShell.js";
 
 export { FaultScreen as ErrorBoundary } from "../components/shell/index.js";
@@ -27,7 +26,7 @@ const WITH_A_PLAN = screens(
 );
 
 export default function RootLayout() {
-  const { hasPlan, ...overlays } = useShell(loadSheet);
+  const { hasPlan, ...overlays } = useShell();
   return (
     <Shell {...overlays}>
       <Stack screenOptions={OPTIONS}>

@@ -1,19 +1,15 @@
 import { router } from "expo-router";
 import { useEffect, useMemo } from "react";
-import { loadTemplates } from "../actions/lifestyles.js";
 import { setDamagedAside } from "../actions/recovery.js";
 import { respondToReminder } from "../actions/reminders.js";
-import { LANGUAGES } from "../constants/options.js";
 import { useApp, useSignal, useStored } from "../context/AppContext.js";
 import { useLocale } from "../context/ThemeContext.js";
 import { errorText } from "../src/i18n/errorText.js";
-import { loadCatalogue } from "../src/i18n/loadCatalogue.js";
 import { watch } from "../utils/common/signal.js";
 import { confirm } from "./common/ask.js";
 import { reminderHref } from "./common/navigation.js";
 
 const TOAST_MS = 8000;
-const PREFETCH_AFTER_MS = 200;
 
 function useToast() {
   const app = useApp();
@@ -80,24 +76,8 @@ function useDetours() {
   }, [app]);
 }
 
-/** In a browser, what loads late must arrive before the connection goes. A miss is tried again on use. */
-function usePrefetch(loadSheet) {
-  const { i18n } = useApp();
-  useEffect(() => {
-    const prefetch = () =>
-      Promise.allSettled([
-        loadTemplates(),
-        loadSheet(),
-        ...LANGUAGES.map((language) => loadCatalogue(i18n, language)),
-      ]);
-    const timer = setTimeout(prefetch, PREFETCH_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [i18n, loadSheet]);
-}
-
-export function useShell(loadSheet) {
+export function useShell() {
   useDetours();
-  usePrefetch(loadSheet);
   return {
     hasPlan: useStored(({ plan }) => plan !== null),
     question: useSignal(useApp().question),

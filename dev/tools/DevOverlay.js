@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Direction, Notice } from "../../components/ui/index.js";
 import { useApp, useSignal } from "../../context/AppContext.js";
 import { SPACE } from "../../src/design/index.js";
+import { scheduleChunkPrefetch } from "../prefetchChunks.js";
 import { knobs } from "../standIns/knobs.js";
 import { hint } from "../standIns/system.js";
 import DevTools from "./DevTools.js";
@@ -14,6 +15,7 @@ export default function DevOverlay() {
   const hintText = useSignal(hint);
   const { showsTools } = useSignal(knobs);
   const [isOpen, setIsOpen] = useState(false);
+  useEffect(scheduleChunkPrefetch, []);
   if (!showsTools && !hintText && shown.length === 0) return null;
   return (
     <Direction role="complementary" style={styles.overlay}>

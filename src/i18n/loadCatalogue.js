@@ -1,7 +1,4 @@
-// Hermes has no plural rules of its own.
-import "intl-pluralrules";
-
-const LOADERS = {
+export const CATALOGUE_LOADERS = {
   en: () => import("./en/index.js"),
   ar: () => import("./ar/index.js"),
   fr: () => import("./fr/index.js"),
@@ -10,7 +7,6 @@ const LOADERS = {
 
 export async function loadCatalogue(i18n, language) {
   if (i18n.hasResourceBundle(language, "translation")) return;
-  i18n.addResourceBundle(language, "translation", {
-    ...(await LOADERS[language]()),
-  });
+  const catalogue = await CATALOGUE_LOADERS[language]();
+  i18n.addResourceBundle(language, "translation", { ...catalogue });
 }

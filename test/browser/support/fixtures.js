@@ -6,8 +6,8 @@ import { createPhoneContext } from "./phoneContext.js";
 /** Chromium itself logs each API request that fails or returns 4xx, which the app handles. */
 const isApiNetworkLog = (message) => message.location().url.startsWith(API_URL);
 
-/** The app prefetches its lazy chunks. A phone has them in its bundle, so offline tests wait for them. */
-const waitForLazyChunks = (page) => page.waitForLoadState("networkidle");
+const waitForChunkPrefetch = (page) =>
+  expect(page.locator("html")).toHaveAttribute("data-offline-ready");
 
 export const test = baseTest.extend({
   /** `openPhone({ path, ...options })` opens the app on a new device. Console errors and warnings fail the test. */
@@ -42,7 +42,7 @@ export const test = baseTest.extend({
 });
 
 export async function disconnectNetwork(page) {
-  await waitForLazyChunks(page);
+  await waitForChunkPrefetch(page);
   await page.context().setOffline(true);
 }
 
