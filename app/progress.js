@@ -3,6 +3,7 @@ import { DotLegend, YearGrid } from "../components/dots/index.js";
 import { BarChart, Streaks } from "../components/progress/index.js";
 import {
   Card,
+  Deferred,
   Heading,
   Labelled,
   Problem,
@@ -33,11 +34,13 @@ export default function Progress() {
         <YearGrid testID="progress-grid" dotYear={dotYear} />
         <DotLegend />
       </Card>
-      <Labelled hint={t("progress.repairHint")}>
-        <MonthGrid {...calendar} />
-      </Labelled>
-      <Problem error={error} onRetry={reload} />
-      {!charts && !error && <Spinner />}
+      <Deferred>
+        <Labelled hint={t("progress.repairHint")}>
+          <MonthGrid {...calendar} />
+        </Labelled>
+        <Problem error={error} onRetry={reload} />
+        {!charts && !error && <Spinner />}
+      </Deferred>
       {charts && (
         <>
           <BarChart title={t("progress.weeks")} bars={charts.weeks} />

@@ -2,14 +2,14 @@ import { useCallback, useEffect, useState } from "react";
 import { readDraft, saveDraft } from "../actions/studio.js";
 import { useApp, useSignal, useStored } from "../context/AppContext.js";
 import { onBackground } from "../context/listeners/appState.js";
-import { createLaterJob } from "../context/listeners/later.js";
+import { createDebouncedJob } from "../context/listeners/debouncedJob.js";
 import { draftDoc } from "../storage/names.js";
 import { createSignal } from "../utils/common/signal.js";
 import { useLoaded } from "./common/useLoaded.js";
 
 function createAutosave(app, id) {
   const unsaved = createSignal(null);
-  const job = createLaterJob(app, async () => {
+  const job = createDebouncedJob(app, async () => {
     const content = unsaved.get();
     if (!content) return;
     await saveDraft(app, id, content);

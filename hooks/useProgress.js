@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { DOTS_A_YEAR } from "../constants/limits.js";
 import { useStored } from "../context/AppContext.js";
 import { useLocale } from "../context/ThemeContext.js";
@@ -76,6 +76,7 @@ export function useProgress() {
     addDays(today, 1 - CONSISTENCY_DAYS),
     today,
   );
+  const deferredLogs = useDeferredValue(logs, null);
   const { firstDay } = plan.profile;
   const currentYear = placeInYears(firstDay, today).year;
   const [year, setYear] = useState(currentYear);
@@ -131,8 +132,10 @@ export function useProgress() {
       onPick: (date) => router.navigate(`/day/${date}`),
     },
     charts: useMemo(
-      () => logs && chartsOf({ plan, logs, totals }, today, moment, locale),
-      [plan, logs, totals, today, moment, locale],
+      () =>
+        deferredLogs &&
+        chartsOf({ plan, logs: deferredLogs, totals }, today, moment, locale),
+      [plan, deferredLogs, totals, today, moment, locale],
     ),
     error,
     reload,

@@ -2,66 +2,71 @@ import {
   NextCard,
   OfferPreview,
   ReminderList,
+  ReminderListHeading,
   YearSummary,
 } from "../../components/home/index.js";
-import { EntryList } from "../../components/reminder/index.js";
-import {
-  Chip,
-  Column,
-  Line,
-  Notice,
-  Screen,
-  SectionTitle,
-  Text,
-} from "../../components/ui/index.js";
-import { useHome } from "../../hooks/useHome.js";
+import { EntryList, ReminderRow } from "../../components/reminder/index.js";
+import { Notice, Screen, SectionTitle } from "../../components/ui/index.js";
+import { useDoneEarlier, useHome, useSlotStatus } from "../../hooks/useHome.js";
+import { useHomeHeader } from "../../hooks/useHomeHeader.js";
 
-export default function Home() {
-  const { t, offers, due, done, ...home } = useHome();
-  const header = (
+// The header, rows and footer each subscribe to today's answers, so a tick does not re-render the list.
+
+function HomeHeader({ onOpen, onToggle }) {
+  const { summary, notices, offers, nextReminder, listHeading } =
+    useHomeHeader();
+
+  return (
     <>
-      <YearSummary {...home.summary} />
-      {home.notices.map((notice) => (
+      <YearSummary {...summary} />
+      {notices.map((notice) => (
         <Notice key={notice.title} role="status" {...notice} />
       ))}
       {offers.card && <Notice {...offers.card} />}
-      {home.outlook && (
-        <NextCard {...home.outlook} onOpen={home.open} onToggle={home.toggle} />
+      {offers.preview && <OfferPreview {...offers.preview} />}
+      {nextReminder && (
+        <NextCard {...nextReminder} onOpen={onOpen} onToggle={onToggle} />
       )}
-      <Line spread wrap>
-        <Column>
-          <SectionTitle title={t("home.reminders")} />
-          <Text variant="label" color="muted">
-            {due > 0
-              ? t("home.doneCount", { done, due })
-              : t("home.nothingDue")}
-          </Text>
-        </Column>
-        <Chip icon="quiet" title={t("pause.title")} onPress={home.openPause} />
-      </Line>
+      <ReminderListHeading {...listHeading} />
     </>
   );
-  const footer = home.earlier.length > 0 && (
-    <>
-      <SectionTitle title={t("home.doneEarlier")} />
-      <EntryList entries={home.earlier} onToggle={home.toggle} />
-    </>
+}
+
+function HomeRow({ slot, ...rowProps }) {
+  const { status, note } = useSlotStatus(slot);
+  return (
+    <ReminderRow
+      testID="reminder-row"
+      slot={slot}
+      status={status}
+      note={note}
+      {...rowProps}
+    />
   );
+}
+
+function HomeFooter({ today, slots, onToggle }) {
+  const { title, entries } = useDoneEarlier(today, slots);
+  if (entries.length === 0) return null;
+
   return (
     <>
-      <Screen
-        isTab
-        list={
-          <ReminderList
-            header={header}
-            footer={footer}
-            rows={home.rows}
-            onOpen={home.open}
-            onToggle={home.toggle}
-          />
-        }
-      />
-      {offers.preview && <OfferPreview {...offers.preview} />}
+      <SectionTitle title={title} />
+      <EntryList entries={entries} onToggle={onToggle} />
     </>
   );
+}
+
+export default function Home() {
+  const { today, slots, handlers } = useHome();
+  const list = (
+    <ReminderList
+      slots={slots}
+      header={<HomeHeader {...handlers} />}
+      renderRow={(rowProps) => <HomeRow {...rowProps} {...handlers} />}
+      footer={<HomeFooter today={today} slots={slots} {...handlers} />}
+    />
+  );
+
+  return <Screen isTab list={list} />;
 }

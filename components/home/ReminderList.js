@@ -1,58 +1,51 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback } from "react";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { SPACE } from "../../src/design/index.js";
-import { ReminderRow } from "../reminder/index.js";
 import { Column } from "../ui/index.js";
 
-const PADDING = { padding: SPACE.gutter };
-// Recycled rows would reach a keyboard or screen reader out of order, so a whole day is drawn.
-const WHOLE_DAY = 30_000;
-const STAY_PUT = { disabled: true };
+// Recycled rows reach a keyboard or screen reader out of order, so all rows mount once the visible ones have.
+const FULL_DRAW_DISTANCE = 30_000;
+const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
-const idOf = ({ slot }) => slot.id;
+const getSlotId = (slot) => slot.id;
 
-export default function ReminderList({
-  header,
-  footer,
-  rows,
-  onOpen,
-  onToggle,
-}) {
-  const last = rows.length - 1;
-  const renderRow = useCallback(
-    ({ item, index }) => (
-      <ReminderRow
-        testID="reminder-row"
-        {...item}
-        isFirst={index === 0}
-        isLast={index === last}
-        onOpen={onOpen}
-        onToggle={onToggle}
-      />
-    ),
-    [last, onOpen, onToggle],
-  );
+/** `renderRow` is called with { slot, isFirst, isLast }. */
+export default function ReminderList({ header, footer, slots, renderRow }) {
+  const [drawDistance, setDrawDistance] = useState(0);
+  const renderItem = ({ item, index }) =>
+    renderRow({
+      slot: item,
+      isFirst: index === 0,
+      isLast: index === slots.length - 1,
+    });
+
   return (
     <FlashList
-      key={rows.map(idOf).join()}
-      data={rows}
-      keyExtractor={idOf}
-      renderItem={renderRow}
-      drawDistance={WHOLE_DAY}
-      maintainVisibleContentPosition={STAY_PUT}
-      contentContainerStyle={PADDING}
+      key={slots.map(getSlotId).join()}
+      data={slots}
+      keyExtractor={getSlotId}
+      renderItem={renderItem}
+      drawDistance={drawDistance}
+      onLoad={() => setDrawDistance(FULL_DRAW_DISTANCE)}
+      maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <Column gap="lg" style={{ paddingBottom: SPACE.sm }}>
+        <Column gap="lg" style={styles.header}>
           {header}
         </Column>
       }
       ListFooterComponent={
-        footer ? (
-          <Column gap="sm" style={{ paddingTop: SPACE.lg }}>
-            {footer}
-          </Column>
-        ) : null
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: SPACE.gutter },
+  header: { paddingBottom: SPACE.sm },
+  footer: { paddingTop: SPACE.lg },
+});

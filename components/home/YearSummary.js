@@ -35,7 +35,7 @@ const Caption = memo(function Caption({ year, dot }) {
   );
 });
 
-export default function YearSummary({
+export default memo(function YearSummary({
   today,
   streak,
   year,
@@ -52,4 +52,4 @@ export default function YearSummary({
       </Touchable>
     </>
   );
-}
+});

@@ -4,6 +4,7 @@ export { default as CheckRow } from "./CheckRow.js";
 export { default as Chip } from "./Chip.js";
 export { default as ChoiceCards } from "./ChoiceCards.js";
 export { default as Column } from "./Column.js";
+export { default as Deferred } from "./Deferred.js";
 export { default as Dialog } from "./Dialog.js";
 export { default as Direction } from "./Direction.js";
 export { default as FieldError } from "./FieldError.js";

@@ -3,10 +3,10 @@ import { dayLogIn, todayIn } from "../../storage/state.js";
 import { watch } from "../../utils/common/signal.js";
 import { HOUR_MS } from "../../utils/time/minutes.js";
 import { onBackground, onForeground } from "./appState.js";
-import { createLaterJob } from "./later.js";
+import { createDebouncedJob } from "./debouncedJob.js";
 
 export function keepRemindersPending(app) {
-  const rebuild = createLaterJob(app, () => rebuildReminders(app));
+  const rebuild = createDebouncedJob(app, () => rebuildReminders(app));
   const inputs = (state) => [
     state.plan,
     state.totals,

@@ -4,7 +4,7 @@ import { retryDelay } from "../../services/sync/retryDelay.js";
 import { queueLength } from "../../storage/queue.js";
 import { watch } from "../../utils/common/signal.js";
 import { onBackground, onForeground } from "./appState.js";
-import { createLaterJob } from "./later.js";
+import { createDebouncedJob } from "./debouncedJob.js";
 
 const GATHER_EDITS_MS = 800;
 
@@ -13,7 +13,7 @@ export function keepInSync(app) {
   let failures = 0;
   let wantsPull = false;
 
-  const job = createLaterJob(app, async () => {
+  const job = createDebouncedJob(app, async () => {
     if (!session.isActive() || !isOnline.get()) return;
     const pull = wantsPull || failures > 0;
     wantsPull = false;

@@ -5,7 +5,7 @@ import { todayIn } from "../../storage/state.js";
 import { watch } from "../../utils/common/signal.js";
 import { MINUTE_MS } from "../../utils/time/minutes.js";
 import { onForeground } from "./appState.js";
-import { createLaterJob } from "./later.js";
+import { createDebouncedJob } from "./debouncedJob.js";
 
 const TUNE_UP_DELAY_MS = 600;
 
@@ -27,9 +27,11 @@ export function followClock({ clock, region, minute, present }) {
 
 export function followDays(app) {
   const { store, minute } = app;
-  const tuneUp = createLaterJob(app, () => lookForTuneUp(app));
+  const tuneUp = createDebouncedJob(app, () => lookForTuneUp(app));
   const requestTuneUp = () => tuneUp.requestIn(TUNE_UP_DELAY_MS);
-  const opening = createLaterJob(app, () => openDay(app).then(requestTuneUp));
+  const opening = createDebouncedJob(app, () =>
+    openDay(app).then(requestTuneUp),
+  );
   const day = () => [
     store.get().device.space,
     store.get().plan && todayIn(store.get(), minute.get()),
