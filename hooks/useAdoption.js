@@ -10,7 +10,11 @@ import {
   habitsToSwitchOff,
   withAdoption,
 } from "../utils/lifestyles/adoption.js";
-import { habitsOfLifestyle, isOwnHabit } from "../utils/plan/habits.js";
+import {
+  findAdoption,
+  habitsOfLifestyle,
+  isOwnHabit,
+} from "../utils/plan/habits.js";
 import { weekdayOf } from "../utils/time/dates.js";
 import { useTask } from "./common/useTask.js";
 
@@ -58,6 +62,7 @@ export function useAdoption(plan, lifestyle, onAdopted) {
       title,
       choice,
       choose,
+      isAlreadyAdopted: findAdoption(plan, lifestyle.id) !== undefined,
       goingOff: habitNames(
         habitsToSwitchOff(plan, lifestyle.id, choice).filter(isOwnHabit),
         locale,
@@ -70,7 +75,7 @@ export function useAdoption(plan, lifestyle, onAdopted) {
       preview: {
         plan: adopted,
         lifestyleId: lifestyle.id,
-        startingWeekday: weekdayOf(todayIn(app.store.get(), app.present())),
+        initialWeekday: weekdayOf(todayIn(app.store.get(), app.present())),
       },
       problem,
       confirm: () => run(adopt),

@@ -49,7 +49,8 @@ export default function HabitEditor() {
         </>
       )}
       <ToneChoice
-        fallback={form.draft.profile.tone}
+        defaultTone={form.draft.profile.tone}
+        habitId={habit.id}
         value={habit.toneOverride}
         onChange={setTone}
       />

@@ -1,8 +1,10 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useLocale } from "../../context/ThemeContext.js";
 import { SPACE } from "../../src/design/index.js";
 import { habitName, habitSummary } from "../../src/i18n/habitText.js";
 import { Column, Group, IconTile, Line, Row, Toggle } from "../ui/index.js";
+
+const MIN_WIDTH_FOR_CHEVRON = 360;
 
 export default function HabitGroup({
   plan,
@@ -12,6 +14,7 @@ export default function HabitGroup({
   children,
 }) {
   const locale = useLocale();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Group>
       {habits.map((habit) => (
@@ -27,6 +30,7 @@ export default function HabitGroup({
               }
               title={habitName(habit, locale)}
               subtitle={habitSummary(plan, habit, locale)}
+              showsChevron={width / fontScale >= MIN_WIDTH_FOR_CHEVRON}
               onPress={() => onEdit(habit)}
             />
           </Column>

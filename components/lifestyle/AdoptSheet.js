@@ -16,6 +16,7 @@ export default function AdoptSheet({
   title,
   choice,
   choose,
+  isAlreadyAdopted,
   goingOff,
   otherLifestyles,
   preview,
@@ -47,6 +48,7 @@ export default function AdoptSheet({
         value={choice.mode}
         onChange={(mode) => choose({ mode })}
       />
+      {isAlreadyAdopted && <Notice body={t("adopt.renews")} />}
       {goingOff !== "" && (
         <Notice
           role="status"

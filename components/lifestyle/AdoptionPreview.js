@@ -2,58 +2,58 @@ import { useState } from "react";
 import { useLocale } from "../../context/ThemeContext.js";
 import { slotTitle } from "../../src/i18n/slotText.js";
 import { layOutDay } from "../../utils/schedule/layout.js";
-import { weekdaysFrom } from "../../utils/time/dates.js";
 import { slotTile } from "../reminder/index.js";
-import { Group, IconTile, Row, Segmented } from "../ui/index.js";
+import { Group, IconTile, Row, Stepper } from "../ui/index.js";
 
-/** The whole day that an adoption would give, with what is new, moved or dropped. */
-export default function AdoptionPreview({
-  plan,
-  lifestyleId,
-  startingWeekday,
-}) {
+function PreviewRow({ slot, isNew, isDropped }) {
   const locale = useLocale();
   const { t, format } = locale;
-  const [weekday, setWeekday] = useState(startingWeekday);
-  const { slots, dropped } = layOutDay(plan, weekday);
-  const isNew = (slot) => slot.lifestyleId === lifestyleId;
+  const labels = [];
+  if (isNew) labels.push(t("adopt.new"));
+  if (isDropped) labels.push(t("adopt.dropped"));
+  if (slot.movedMin > 0)
+    labels.push(
+      t("adopt.moved", { time: format.time(slot.minute - slot.movedMin) }),
+    );
 
-  const marksOf = (slot) =>
-    [
-      isNew(slot) && t("adopt.new"),
-      slot.movedMin > 0 &&
-        t("adopt.moved", { time: format.time(slot.minute - slot.movedMin) }),
-    ]
-      .filter(Boolean)
-      .join(" · ");
-  const rowOf = (slot, subtitle, color) => (
+  return (
     <Row
-      key={slot.id}
-      testID="preview-row"
       byUser
-      strong={isNew(slot)}
-      color={color}
+      strong={isNew}
+      color={isDropped ? "warning" : "text"}
       leading={<IconTile {...slotTile(slot)} />}
       title={slotTitle(slot, locale)}
-      subtitle={subtitle}
+      subtitle={labels.join(" · ")}
       value={format.time(slot.minute)}
     />
   );
+}
+
+/** One weekday of `plan`, with the slots that adopting `lifestyleId` adds, moves or drops marked. */
+export default function AdoptionPreview({ plan, lifestyleId, initialWeekday }) {
+  const { t, format } = useLocale();
+  const [weekday, setWeekday] = useState(initialWeekday);
+  const { slots, dropped } = layOutDay(plan, weekday);
+  const isNewSlot = (slot) => slot.lifestyleId === lifestyleId;
 
   return (
     <>
-      <Segmented
-        label={`${t("preview.yourDay")} · ${t("preview.count", { count: slots.length })}`}
-        options={weekdaysFrom(locale.firstWeekday)}
-        nameOf={(day) => format.weekday(day, "shortWeekday")}
-        value={weekday}
-        onChange={setWeekday}
+      <Stepper
+        title={format.weekday(weekday)}
+        subtitle={t("preview.count", { count: slots.length })}
+        backLabel={t("adopt.previousDay")}
+        forwardLabel={t("adopt.nextDay")}
+        canGoBack
+        canGoForward
+        onStep={(step) => setWeekday((weekday + step + 7) % 7)}
       />
       <Group>
-        {dropped
-          .filter(isNew)
-          .map((slot) => rowOf(slot, t("adopt.dropped"), "warning"))}
-        {slots.map((slot) => rowOf(slot, marksOf(slot)))}
+        {dropped.filter(isNewSlot).map((slot) => (
+          <PreviewRow key={slot.id} slot={slot} isDropped />
+        ))}
+        {slots.map((slot) => (
+          <PreviewRow key={slot.id} slot={slot} isNew={isNewSlot(slot)} />
+        ))}
       </Group>
     </>
   );

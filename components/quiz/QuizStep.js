@@ -1,6 +1,6 @@
 import { ACTIVITIES, TONES, UNIT_SYSTEMS } from "../../constants/options.js";
 import { useLocale } from "../../context/ThemeContext.js";
-import { toneSample } from "../../src/i18n/slotText.js";
+import { formatToneSample } from "../../src/i18n/slotText.js";
 import { UNITS_BY_SYSTEM } from "../../utils/input/units.js";
 import {
   CheckInFields,
@@ -87,7 +87,7 @@ const STEPS = {
       form={form}
       name="tone"
       options={TONES}
-      describe={(tone) => toneSample(tone, locale)}
+      describe={(tone) => formatToneSample(tone, locale)}
     />
   ),
 };

@@ -8,9 +8,8 @@ export default function CheckRow({ checked, onChange, ...props }) {
       role="checkbox"
       aria-checked={checked}
       leading={<Tick checked={checked} />}
+      showsChevron={false}
       onPress={() => onChange(!checked)}
-    >
-      {false}
-    </Row>
+    />
   );
 }

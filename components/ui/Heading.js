@@ -16,7 +16,7 @@ export default function Heading({
     <Line spread wrap>
       <Line style={{ flexShrink: 1 }}>
         {tile && <IconTile {...tile} large />}
-        <Column style={{ flexShrink: 1 }}>
+        <Column gap={subtitle && "xs"} style={{ flexShrink: 1 }}>
           {overline && (
             <Text variant="overline" color="muted">
               {overline}

@@ -7,7 +7,7 @@ import Line from "./Line.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
-/** A line of a `Group`. Its children sit at the end, in place of the chevron of a row that can be pressed. */
+/** A row of a `Group`. `children` render at the end, and replace the chevron of a pressable row. */
 export default function Row({
   title,
   subtitle,
@@ -18,6 +18,7 @@ export default function Row({
   strong,
   byUser,
   onPress,
+  showsChevron = Boolean(onPress),
   children,
   ...props
 }) {
@@ -43,7 +44,8 @@ export default function Row({
           {value}
         </Text>
       )}
-      {children ?? (onPress && <Icon name="forward" color="muted" size={18} />)}
+      {children ??
+        (showsChevron && <Icon name="forward" color="muted" size={18} />)}
     </Line>
   );
   return onPress ? (

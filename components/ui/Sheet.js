@@ -46,6 +46,9 @@ export default function Sheet({ title, footer, onClose, children }) {
           accessibilityLabel={null}
           snapPoints={SNAP_POINTS}
           topInset={top}
+          // An attached sheet clips its container, which then scrolls when focus enters during the slide-in.
+          detached
+          enableOverDrag={false}
           enableDynamicSizing={false}
           enablePanDownToClose
           animateOnMount={!useTheme().reducesMotion}

@@ -47,6 +47,21 @@ export function createFormat(
     `${number(shownIn(unit, stored))} ${t(`units.${unit}`)}`;
   const list = (texts) => texts.join(t("common.listSeparator"));
 
+  /** Formats three or more consecutive `selectedDays` as a range, and others as a list. */
+  function formatWeekdays(selectedDays) {
+    if (selectedDays.length === 7) return t("common.everyDay");
+    const orderedDays = weekdaysFrom(firstWeekday).filter((day) =>
+      selectedDays.includes(day),
+    );
+    const dayNames = orderedDays.map((day) => weekday(day, "shortWeekday"));
+    const isConsecutive = orderedDays.every(
+      (day, index) => day === (orderedDays[0] + index) % 7,
+    );
+    return isConsecutive && dayNames.length >= 3
+      ? `${dayNames[0]} – ${dayNames[dayNames.length - 1]}`
+      : list(dayNames);
+  }
+
   function duration(totalMinutes) {
     const hours = t("units.hours", { count: Math.floor(totalMinutes / 60) });
     const minutes = t("units.minutes", { count: totalMinutes % 60 });
@@ -91,14 +106,7 @@ export function createFormat(
       formatter(Intl.NumberFormat, tag, "typed", { useGrouping: false }).format(
         value,
       ),
-    weekdays: (days) =>
-      days.length === 7
-        ? t("common.everyDay")
-        : list(
-            weekdaysFrom(firstWeekday)
-              .filter((day) => days.includes(day))
-              .map((day) => weekday(day, "shortWeekday")),
-          ),
+    weekdays: formatWeekdays,
     /** Where the comma is the decimal mark, spreadsheets split columns at semicolons. */
     columnSeparator: () => (number(1.5, deviceTag).includes(",") ? ";" : ","),
   };

@@ -1,6 +1,7 @@
 // A slot in words. The list, the detail and the notification all come here, so they agree.
 import { GUIDES } from "../../constants/guides.js";
 import { checklistMinutes } from "../../utils/lifestyles/content.js";
+import { isBaseHabit } from "../../utils/plan/habits.js";
 import { minuteOfRing } from "../../utils/progress/agenda.js";
 import { snoozeEnd } from "../../utils/schedule/snooze.js";
 
@@ -75,13 +76,25 @@ export const slotMessage = (
     duration: windowMin && format.duration(windowMin),
   });
 
-export const toneSample = (tone, locale) =>
-  locale.t("common.quoted", {
-    text: slotMessage(
-      { messageKey: "refill", tone, variant: 0, position: 2, total: 6 },
-      locale,
-    ),
-  });
+const SAMPLE_MESSAGE_KEYS = {
+  sleep: "wake",
+  hydration: "refill",
+  movement: "cardio",
+  screen: "checkInEnd",
+  nutrition: "cutoff",
+};
+
+/** A quoted example of `tone`, from the messages of the habit `habitId`. */
+export function formatToneSample(tone, locale, habitId = "hydration") {
+  const messageKey = isBaseHabit({ id: habitId })
+    ? SAMPLE_MESSAGE_KEYS[habitId]
+    : "item";
+  const text = slotMessage(
+    { messageKey, tone, variant: 0, position: 2, total: 6 },
+    locale,
+  );
+  return locale.t("common.quoted", { text });
+}
 
 /** What to say of a skip, or of a snooze that has yet to ring. Null otherwise. */
 export function answerNote(slot, answer, { now }, { t, format }) {

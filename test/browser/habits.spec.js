@@ -37,7 +37,7 @@ test("the editor names what the boundary drops", async ({ homePage: page }) => {
   );
 });
 
-test("a tone override changes only that habit's sample", async ({
+test("a tone override shows a sample of that habit's message", async ({
   homePage: page,
 }) => {
   await openHabitEditor(page, "Sleep");

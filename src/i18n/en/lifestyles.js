@@ -72,6 +72,8 @@ export const adopt = {
   renews:
     "Your edits to this lifestyle’s items will be replaced by the originals.",
   new: "New",
+  previousDay: "Previous day",
+  nextDay: "Next day",
   moved: "Moved from {{time}}",
   dropped: "Left out: it falls in your quiet hours",
   done: "{{title}} is now part of your day.",

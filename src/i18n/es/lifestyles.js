@@ -74,6 +74,8 @@ export const adopt = {
   renews:
     "Las actividades que editaste en esta rutina volverán a su versión original.",
   new: "Nuevo",
+  previousDay: "Día anterior",
+  nextDay: "Día siguiente",
   moved: "Hora original: {{time}}",
   dropped: "Fuera del plan: cae en tus horas de descanso",
   done: "“{{title}}” ya forma parte de tu día.",

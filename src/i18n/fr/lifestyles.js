@@ -76,6 +76,8 @@ export const adopt = {
   renews:
     "Les activités que vous avez modifiées dans cette routine retrouveront leur version d’origine.",
   new: "Nouveau",
+  previousDay: "Jour précédent",
+  nextDay: "Jour suivant",
   moved: "Initialement à {{time}}",
   dropped: "Hors programme : tombe pendant vos heures de calme",
   done: "« {{title}} » fait maintenant partie de votre journée.",
