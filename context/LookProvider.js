@@ -1,8 +1,12 @@
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, useColorScheme } from "react-native";
+import {
+  AccessibilityInfo,
+  useColorScheme,
+  useWindowDimensions,
+} from "react-native";
 import { applyDirection } from "../actions/preferences.js";
-import { PALETTES } from "../src/design/index.js";
+import { LARGE_TEXT_SCALE, PALETTES } from "../src/design/index.js";
 import { localeOf } from "../src/i18n/locale.js";
 import { useApp, useSignal, useStored } from "./AppContext.js";
 import {
@@ -15,6 +19,7 @@ function useChosenTheme() {
   const choice = useStored(({ device }) => device.theme);
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = choice === "system" ? systemScheme : choice;
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT_SCALE;
   const [reducesMotion, setReducesMotion] = useState(false);
 
   useEffect(() => {
@@ -27,8 +32,8 @@ function useChosenTheme() {
   }, []);
 
   return useMemo(
-    () => ({ scheme, colors: PALETTES[scheme], reducesMotion }),
-    [scheme, reducesMotion],
+    () => ({ scheme, colors: PALETTES[scheme], reducesMotion, hasLargeText }),
+    [scheme, reducesMotion, hasLargeText],
   );
 }
 

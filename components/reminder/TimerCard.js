@@ -7,7 +7,7 @@ export default function TimerCard({ caption, leftMs, totalMs, children }) {
       <Text color="secondary" centered>
         {caption}
       </Text>
-      <Text role="timer" variant="timer" centered maxFontSizeMultiplier={1.4}>
+      <Text role="timer" variant="timer" centered>
         {useLocale().format.countdown(leftMs)}
       </Text>
       <Meter share={1 - leftMs / totalMs} />

@@ -3,9 +3,6 @@ import { themedStyles, useLocale } from "../../context/ThemeContext.js";
 import { COLUMN, FONTS, RADIUS, SPACE } from "../../src/design/index.js";
 import { Icon, Text, Touchable } from "../ui/index.js";
 
-// Five labels share one line, so like the systems' own tab bars they grow only a little.
-const MAX_LABEL_SCALE = 1.2;
-
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useLocale();
   const styles = useStyles();
@@ -32,7 +29,6 @@ export default function TabBar({ state, navigation, insets }) {
                 variant="tab"
                 color={ink}
                 centered
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 style={selected && styles.selectedLabel}
               >
                 {t(`tabs.${name}`)}

@@ -4,7 +4,9 @@ import { RADIUS, tint } from "../../src/design/index.js";
 import Icon from "./Icon.js";
 
 export default function IconTile({ icon, color = icon, large }) {
-  const backgroundColor = tint(useTheme().colors[color]);
+  const { colors, hasLargeText } = useTheme();
+  if (hasLargeText) return null;
+  const backgroundColor = tint(colors[color]);
   return (
     <View style={[styles.tile, large && styles.large, { backgroundColor }]}>
       <Icon name={icon} color={color} size={large ? 24 : 18} />

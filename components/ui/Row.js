@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useTheme } from "../../context/ThemeContext.js";
 import { SPACE } from "../../src/design/index.js";
 import Column from "./Column.js";
 import FieldError from "./FieldError.js";
@@ -22,10 +23,11 @@ export default function Row({
   children,
   ...props
 }) {
+  const { hasLargeText } = useTheme();
   const content = (
-    <Line>
+    <Line wrap={hasLargeText}>
       {leading}
-      <Column fill>
+      <Column fill style={hasLargeText && styles.wideText}>
         <Text
           variant={strong ? "strong" : "body"}
           color={color}
@@ -67,5 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
+  wideText: { minWidth: "60%" },
   value: { maxWidth: "50%" },
 });

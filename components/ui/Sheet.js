@@ -96,7 +96,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.edge,
   },
-  bar: { paddingHorizontal: SPACE.gutter },
+  bar: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xs },
   content: {
     gap: SPACE.md,
     paddingHorizontal: SPACE.gutter,

@@ -1,6 +1,10 @@
 import { Text as NativeText, Platform, StyleSheet } from "react-native";
 import { themedStyles, useLocale } from "../../context/ThemeContext.js";
-import { MAX_TEXT_SCALE, TYPE } from "../../src/design/index.js";
+import {
+  MAX_SCALE_BY_VARIANT,
+  MAX_TEXT_SCALE,
+  TYPE,
+} from "../../src/design/index.js";
 
 /** `byUser` text keeps its own reading order, but lines up with the layout. `heading` is a level. */
 export default function Text({
@@ -16,7 +20,7 @@ export default function Text({
   const inks = useInks();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? MAX_TEXT_SCALE}
       {...(heading && { role: "heading", "aria-level": heading })}
       {...props}
       style={[

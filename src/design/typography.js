@@ -22,3 +22,14 @@ export const TYPE = {
 };
 
 export const MAX_TEXT_SCALE = 2;
+
+/** Above this font scale, layouts give decorative space to text. */
+export const LARGE_TEXT_SCALE = 1.4;
+
+/** Lower caps, so that a heading's words and the five tab labels still fit on one line. */
+export const MAX_SCALE_BY_VARIANT = {
+  timer: 1.4,
+  display: 1.4,
+  title: 1.4,
+  tab: 1.2,
+};

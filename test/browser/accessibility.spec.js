@@ -1,7 +1,11 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "./support/fixtures.js";
 import { openLifestyle } from "./support/flows.js";
-import { enlargeText, findClippedTexts } from "./support/layoutChecks.js";
+import {
+  SCALE_CAPS,
+  enlargeText,
+  findClippedTexts,
+} from "./support/layoutChecks.js";
 import {
   getButton,
   getDialog,
@@ -53,9 +57,9 @@ for (const language of ["fr", "ar"]) {
   test(`no text is clipped at 200% text size in ${language}`, ({ openPhone }) =>
     visitAllScreens(
       openPhone,
-      { language, viewport: NARROW_VIEWPORT },
+      { language, viewport: NARROW_VIEWPORT, fontScale: 2 },
       async (page, screenName) => {
-        await page.evaluate(enlargeText);
+        await page.evaluate(enlargeText, SCALE_CAPS);
         expect
           .soft(await page.evaluate(findClippedTexts), screenName)
           .toEqual([]);

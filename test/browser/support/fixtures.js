@@ -3,8 +3,11 @@ import { launchAppWithPlan } from "../../helpers/testApp.js";
 import { API_URL } from "./addresses.js";
 import { createPhoneContext } from "./phoneContext.js";
 
-/** Chromium itself logs each API request that fails or returns 4xx, which the app handles. */
-const isApiNetworkLog = (message) => message.location().url.startsWith(API_URL);
+/** Chromium itself logs each failed request: API errors, which the app handles, and the favicon while offline. */
+function isBrowserNetworkLog(message) {
+  const { url } = message.location();
+  return url.startsWith(API_URL) || url.endsWith("/favicon.ico");
+}
 
 const waitForChunkPrefetch = (page) =>
   expect(page.locator("html")).toHaveAttribute("data-offline-ready");
@@ -22,14 +25,17 @@ export const test = baseTest.extend({
       page.on("pageerror", (error) => consoleErrors.push(error.stack));
       page.on("console", (message) => {
         const isErrorOrWarning = ["error", "warning"].includes(message.type());
-        if (isErrorOrWarning && !isApiNetworkLog(message))
+        if (isErrorOrWarning && !isBrowserNetworkLog(message))
           consoleErrors.push(message.text());
       });
       await page.goto(path);
       return page;
     });
 
-    for (const context of contexts) await context.close();
+    for (const context of contexts) {
+      await context.unrouteAll({ behavior: "ignoreErrors" });
+      await context.close();
+    }
     expect(consoleErrors).toEqual([]);
   },
 

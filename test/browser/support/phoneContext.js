@@ -10,6 +10,17 @@ export const buildStorageState = (origin, entries) => ({
   ],
 });
 
+/** react-native-web has no setting for `fontScale`, so its constant is replaced in the served bundle. */
+const overrideFontScale = (context, fontScale) =>
+  context.route("**/*.js", async (route) => {
+    const response = await route.fetch();
+    const script = await response.text();
+    await route.fulfill({
+      response,
+      body: script.replaceAll("fontScale:1", `fontScale:${fontScale}`),
+    });
+  });
+
 /**
  * Creates a browser context whose app clock starts at `localTime`. `seedApp` is a test app whose
  * storage and token are copied in. `devSettings` presets the dev tools.
@@ -20,6 +31,7 @@ export async function createPhoneContext(
     seedApp,
     localTime = BEFORE_WAKE,
     devSettings,
+    fontScale,
     baseURL = APP_URL,
     ...contextOptions
   } = {},
@@ -34,7 +46,7 @@ export async function createPhoneContext(
   const token = await seedApp?.tokenStore.get();
   if (token) entries.push(["dotwell-dev/token", token]);
 
-  return browser.newContext({
+  const context = await browser.newContext({
     baseURL,
     viewport: PHONE_VIEWPORT,
     locale: "en-GB",
@@ -42,4 +54,6 @@ export async function createPhoneContext(
     storageState: buildStorageState(baseURL, entries),
     ...contextOptions,
   });
+  if (fontScale) await overrideFontScale(context, fontScale);
+  return context;
 }
