@@ -41,7 +41,11 @@ function createNativeProject(platform) {
     transform: {
       [scriptPattern]: [
         "babel-jest",
-        { ...babelOptions, plugins: [DYNAMIC_IMPORT_PLUGIN] },
+        {
+          ...babelOptions,
+          presets: ["babel-preset-expo"],
+          plugins: [DYNAMIC_IMPORT_PLUGIN],
+        },
       ],
     },
   };
