@@ -1,10 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { chromiumPath } from "./scripts/chromium.js";
-import {
-  API_PORT,
-  APP_PORT,
-  APP_URL,
-} from "./test/browser/support/addresses.js";
+import { APP_URL, PREVIEW_ENV } from "./test/browser/support/addresses.js";
 
 export default defineConfig({
   testDir: "test/browser",
@@ -23,10 +19,6 @@ export default defineConfig({
     command: "npm run preview",
     url: APP_URL,
     timeout: 600_000,
-    env: {
-      PORT: String(APP_PORT),
-      API_PORT: String(API_PORT),
-      DEV_DATABASE_PATH: ":memory:",
-    },
+    env: PREVIEW_ENV,
   },
 });
