@@ -53,12 +53,12 @@ function requestOf(reminder, os) {
   };
 }
 
-/** The `ReminderScheduler` of a phone. `Notifications` is expo-notifications. */
+/** The `ReminderScheduler` for `os`, "ios" or "android". `Notifications` is the expo-notifications module. */
 export function createDeviceScheduler(Notifications, os, clock) {
-  const inTurn = createTurns();
-  let preparedFor = null;
-  // Android drops its alarms at a force stop, yet still lists their requests.
-  let trustsList = os !== "android";
+  const runSerially = createTurns();
+  let registeredLabelsJson = null;
+  // A force stop on Android cancels the alarms but keeps their requests listed.
+  let areAlarmsStale = os === "android";
 
   Notifications.setNotificationHandler({
     handleNotification: async ({ request }) => ({
@@ -69,12 +69,13 @@ export function createDeviceScheduler(Notifications, os, clock) {
     }),
   });
 
-  async function prepare(labels) {
-    if (preparedFor === JSON.stringify(labels)) return;
+  async function registerCategories(labels) {
+    if (registeredLabelsJson === JSON.stringify(labels)) return;
     if (os === "android") {
       await Notifications.setNotificationChannelAsync(CHANNEL, {
         name: labels.channel,
         importance: Notifications.AndroidImportance.HIGH,
+        enableVibrate: true,
       });
     }
     for (const actions of [ALL_ACTIONS, ACTIONS_WITHOUT_SNOOZE]) {
@@ -89,44 +90,50 @@ export function createDeviceScheduler(Notifications, os, clock) {
         buttons,
       );
     }
-    preparedFor = JSON.stringify(labels);
+    registeredLabelsJson = JSON.stringify(labels);
   }
 
-  async function reconcile(reminders) {
-    // iOS keeps the last added, not the soonest.
-    const wanted = [...reminders]
+  async function reconcileRequests(reminders) {
+    // iOS keeps the 64 requests added last, not the earliest.
+    const expectedReminders = [...reminders]
       .sort((first, second) => first.at - second.at)
       .slice(0, MAX_PENDING);
-    const listed = await Notifications.getAllScheduledNotificationsAsync();
-    const held = new Map(
-      listed.map(({ identifier, content }) => [
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    const scheduledJsonById = new Map(
+      requests.map(({ identifier, content }) => [
         identifier,
         content.data?.madeFrom ?? "{}",
       ]),
     );
 
-    for (const [id, madeFrom] of held) {
-      const overdueMs = clock.now() - JSON.parse(madeFrom).at;
-      const isAboutToRing =
+    for (const [id, reminderJson] of scheduledJsonById) {
+      const overdueMs = clock.now() - JSON.parse(reminderJson).at;
+      const isAboutToFire =
         os === "android" && overdueMs >= 0 && overdueMs < MINUTE_MS;
-      if (!isAboutToRing && !wanted.some((reminder) => reminder.id === id))
+      const isExpected = expectedReminders.some(
+        (reminder) => reminder.id === id,
+      );
+      if (!isAboutToFire && !isExpected)
         await Notifications.cancelScheduledNotificationAsync(id);
     }
 
-    const failures = [];
-    for (const reminder of wanted) {
-      if (trustsList && held.get(reminder.id) === JSON.stringify(reminder))
+    const errors = [];
+    for (const reminder of expectedReminders) {
+      if (
+        !areAlarmsStale &&
+        scheduledJsonById.get(reminder.id) === JSON.stringify(reminder)
+      )
         continue;
-      // One whose time has come meanwhile is refused, which is no fault and must not stop the rest.
-      await Notifications.scheduleNotificationAsync(
-        requestOf(reminder, os),
-      ).catch(
-        (error) => reminder.at - clock.now() > 1000 && failures.push(error),
-      );
+      try {
+        await Notifications.scheduleNotificationAsync(requestOf(reminder, os));
+      } catch (error) {
+        // iOS rejects a reminder whose time passed during this loop, which is not a failure.
+        if (reminder.at - clock.now() > 1000) errors.push(error);
+      }
     }
-    if (failures.length > 0)
-      throw new Refusal("reminders_unscheduled", {}, { cause: failures[0] });
-    trustsList = true;
+    if (errors.length > 0)
+      throw new Refusal("reminders_unscheduled", {}, { cause: errors[0] });
+    areAlarmsStale = false;
   }
 
   const permissionStatus = async () =>
@@ -136,23 +143,28 @@ export function createDeviceScheduler(Notifications, os, clock) {
     permissionStatus,
 
     schedule: (reminders, labels) =>
-      inTurn(async () => {
-        await prepare(labels);
-        await reconcile(reminders).catch(async (error) => {
+      runSerially(async () => {
+        await registerCategories(labels);
+        await reconcileRequests(reminders).catch(async (error) => {
           // Without permission a system may refuse requests, and Home already says so.
           if ((await permissionStatus()) === "granted") throw error;
         });
       }),
 
+    /** Android chooses an exact or inexact alarm at scheduling time, so a permission change needs a full reschedule. */
+    invalidateAlarms() {
+      areAlarmsStale = os === "android";
+    },
+
     cancelAll: () =>
-      inTurn(async () => {
+      runSerially(async () => {
         await Notifications.cancelAllScheduledNotificationsAsync();
         await Notifications.dismissAllNotificationsAsync();
       }),
 
     async requestPermission(labels) {
       // Android shows no prompt until a channel exists.
-      await inTurn(() => prepare(labels));
+      await runSerially(() => registerCategories(labels));
       return permissionOf(
         await Notifications.requestPermissionsAsync({
           ios: { allowAlert: true, allowSound: true },
@@ -161,7 +173,7 @@ export function createDeviceScheduler(Notifications, os, clock) {
     },
 
     dismiss: (id) =>
-      inTurn(async () => {
+      runSerially(async () => {
         await Notifications.cancelScheduledNotificationAsync(id);
         await Notifications.dismissNotificationAsync(id);
       }),

@@ -69,6 +69,15 @@ describe.each(["ios", "android"])("on %s", (platform) => {
     expect(notifications.state.scheduleCallCount).toBe(reminders.length + 1);
   });
 
+  test("after invalidateAlarms, only Android reschedules unchanged reminders", async () => {
+    await scheduler.schedule(reminders, LABELS);
+    scheduler.invalidateAlarms();
+    await scheduler.schedule(reminders, LABELS);
+    expect(notifications.state.scheduleCallCount).toBe(
+      reminders.length * (platform === "android" ? 2 : 1),
+    );
+  });
+
   test("overlapping rebuilds end with exactly the last list", async () => {
     const lists = [
       reminders.slice(0, 30),
