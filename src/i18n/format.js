@@ -1,3 +1,4 @@
+import { convertArabicNumerals } from "../../utils/input/numbers.js";
 import { UNITS_BY_SYSTEM, shownIn } from "../../utils/input/units.js";
 import { addDays, utcMidnight, weekdaysFrom } from "../../utils/time/dates.js";
 import { MINUTE_MS, toTime } from "../../utils/time/minutes.js";
@@ -12,21 +13,25 @@ const DATE_STYLES = {
   weekday: { weekday: "long" },
   shortWeekday: { weekday: "short" },
   initial: { weekday: "narrow" },
-  time12: { hour: "numeric", minute: "2-digit", hour12: true },
+  time12: { hour: "numeric", minute: "2-digit", hourCycle: "h12" },
 };
 
-// Formatters are slow to make, above all on Hermes.
-const formatters = new Map();
+// Constructing an Intl formatter is slow, especially on Hermes.
+const formatterCache = new Map();
 
-function formatter(Kind, tag, style, options) {
-  const key = `${tag} ${style}`;
-  // Western digits and the Gregorian calendar in every language, as in the catalogues.
-  if (!formatters.has(key))
-    formatters.set(
-      key,
-      new Kind(`${tag.split("-u-")[0]}-u-ca-gregory-nu-latn`, options),
+function getFormatter(IntlFormat, languageTag, styleName, options) {
+  const cacheKey = `${languageTag} ${styleName}`;
+  if (!formatterCache.has(cacheKey)) {
+    const intlFormat = new IntlFormat(
+      `${languageTag.split("-u-")[0]}-u-ca-gregory-nu-latn`,
+      options,
     );
-  return formatters.get(key);
+    // The catalogues use Western digits, and Hermes on iOS ignores "nu-latn".
+    formatterCache.set(cacheKey, {
+      format: (value) => convertArabicNumerals(intlFormat.format(value)),
+    });
+  }
+  return formatterCache.get(cacheKey);
 }
 
 export function createFormat(
@@ -34,12 +39,12 @@ export function createFormat(
   { tag, deviceTag, unitSystem, uses24Hour, firstWeekday },
 ) {
   const instant = (ms, style) =>
-    formatter(Intl.DateTimeFormat, tag, style, {
+    getFormatter(Intl.DateTimeFormat, tag, style, {
       ...DATE_STYLES[style],
       timeZone: "UTC",
     }).format(ms);
   const number = (value, inTag = tag) =>
-    formatter(Intl.NumberFormat, inTag, "number").format(value);
+    getFormatter(Intl.NumberFormat, inTag, "number").format(value);
   const date = (day, style = "day") => instant(utcMidnight(day), style);
   const weekday = (day, style = "weekday") =>
     date(addDays(A_SUNDAY, day), style);
@@ -93,19 +98,19 @@ export function createFormat(
       return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
     },
     percent: (share) =>
-      formatter(Intl.NumberFormat, tag, "percent", { style: "percent" }).format(
-        share,
-      ),
+      getFormatter(Intl.NumberFormat, tag, "percent", {
+        style: "percent",
+      }).format(share),
     price: ({ amount: value, currency }) =>
-      formatter(Intl.NumberFormat, tag, currency, {
+      getFormatter(Intl.NumberFormat, tag, currency, {
         style: "currency",
         currency,
       }).format(value),
     /** As a field shows it for editing. */
     typed: (value) =>
-      formatter(Intl.NumberFormat, tag, "typed", { useGrouping: false }).format(
-        value,
-      ),
+      getFormatter(Intl.NumberFormat, tag, "typed", {
+        useGrouping: false,
+      }).format(value),
     weekdays: formatWeekdays,
     /** Where the comma is the decimal mark, spreadsheets split columns at semicolons. */
     columnSeparator: () => (number(1.5, deviceTag).includes(",") ? ";" : ","),

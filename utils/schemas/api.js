@@ -9,7 +9,7 @@ import {
   REPORT_REASONS,
   STORE_ORDERS,
 } from "../../constants/options.js";
-import { tidyTyped } from "../input/numbers.js";
+import { normalizeInput } from "../input/numbers.js";
 import { foldText } from "../lifestyles/search.js";
 import { Count, Id, Language, textOf } from "./basics.js";
 import {
@@ -22,7 +22,7 @@ import { RecordKey, StampedRecord, Totals } from "./record.js";
 
 export const Email = v.pipe(
   v.string(),
-  v.transform(tidyTyped),
+  v.transform(normalizeInput),
   v.toLowerCase(),
   v.maxLength(254),
   v.rfcEmail(),
@@ -31,7 +31,7 @@ export const Email = v.pipe(
 
 export const Code = v.pipe(
   v.string(),
-  v.transform((typed) => tidyTyped(typed).replace(/[\s-]/g, "")),
+  v.transform((typed) => normalizeInput(typed).replace(/[\s-]/g, "")),
   v.digits(),
   v.length(CODE_DIGITS),
 );
