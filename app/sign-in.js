@@ -16,6 +16,7 @@ export default function SignIn() {
     autoCapitalize: "none",
     autoCorrect: false,
     autoFocus: true,
+    returnKeyType: "done",
     onSubmitEditing: submit,
   };
   const footer = (

@@ -22,6 +22,12 @@ function useChosenTheme() {
   const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT_SCALE;
   const [reducesMotion, setReducesMotion] = useState(false);
 
+  const { system } = useApp();
+
+  useEffect(() => {
+    system.setNativeTheme(choice);
+  }, [system, choice]);
+
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then(setReducesMotion);
     const subscription = AccessibilityInfo.addEventListener(

@@ -12,6 +12,7 @@ export default function TimePicker({
   minute,
   onChange,
   uses24Hour,
+  language,
   scheme,
   renderButton,
 }) {
@@ -30,6 +31,7 @@ export default function TimePicker({
     <DateTimePicker
       {...picker}
       display="compact"
+      locale={`${language}@hours=${uses24Hour ? "h23" : "h12"}`}
       themeVariant={scheme}
       accessibilityLabel={label}
     />

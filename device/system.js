@@ -1,6 +1,13 @@
 import { reloadAppAsync } from "expo";
 import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
-import { I18nManager, Linking, Platform, Share } from "react-native";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import {
+  Appearance,
+  I18nManager,
+  Linking,
+  Platform,
+  Share,
+} from "react-native";
 
 const ANDROID_12 = 31;
 
@@ -25,5 +32,12 @@ export const system = {
     I18nManager.forceRTL(isRtl);
     return I18nManager.isRTL !== isRtl;
   },
+  setKeepAwake: (isEnabled) =>
+    isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake(),
+
+  /** Applies `theme` to native dialogs and pickers. */
+  setNativeTheme: (theme) =>
+    Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
+
   restart: () => reloadAppAsync(),
 };

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { tickSteps } from "../actions/answers.js";
 import { useApp } from "../context/AppContext.js";
 import {
@@ -9,6 +9,18 @@ import {
   startedOrPaused,
 } from "../utils/checklists/countdown.js";
 import { useSeconds } from "./common/useSeconds.js";
+
+/** Timers stop when the screen locks, which would delay the haptic at the end of a step. */
+function useKeepAwake(isEnabled) {
+  const { system, report } = useApp();
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    system.setKeepAwake(true).catch(report);
+    return () => {
+      system.setKeepAwake(false).catch(report);
+    };
+  }, [system, report, isEnabled]);
+}
 
 export function useChecklist(target, steps, stepsDone) {
   const app = useApp();
@@ -33,6 +45,8 @@ export function useChecklist(target, steps, stepsDone) {
     save(finished, true);
     app.system.buzz();
   });
+
+  useKeepAwake(isRunning(countdown));
 
   const idleState = current ? "paused" : "ready";
   return {

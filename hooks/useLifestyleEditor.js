@@ -12,6 +12,7 @@ import { useOnReturn } from "./common/useOnReturn.js";
 import { useProblems } from "./common/useProblems.js";
 import { useProducts } from "./common/useProducts.js";
 import { useStandings } from "./common/useStandings.js";
+import { useSystemBack } from "./common/useSystemBack.js";
 import { useTask } from "./common/useTask.js";
 import { useDraft } from "./useDraft.js";
 
@@ -66,6 +67,8 @@ export function useLifestyleEditor() {
       stage === "signingIn" &&
       setStage(app.session.isActive() ? "publishing" : "editing"),
   );
+
+  useSystemBack(stage === "previewing", () => setStage("editing"));
 
   if (!stored) return { t, exits, loading };
   const standing = standings.of(stored);

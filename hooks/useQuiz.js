@@ -1,5 +1,4 @@
-import { useEffect, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState } from "react";
 import { saveScheduleForm, startPlan } from "../actions/plan.js";
 import { askPermission } from "../actions/reminders.js";
 import { DEFAULT_PLAN } from "../constants/defaults.js";
@@ -8,6 +7,7 @@ import { useAccess } from "./common/useAccess.js";
 import { useExits } from "./common/useExits.js";
 import { useLeaveGuard } from "./common/useLeaveGuard.js";
 import { usePlanForm } from "./common/usePlanForm.js";
+import { useSystemBack } from "./common/useSystemBack.js";
 import { useTask } from "./common/useTask.js";
 
 const STEPS = [
@@ -27,20 +27,12 @@ function useSteps(form, save) {
   const [index, setIndex] = useState(0);
 
   function stepBack() {
-    // A refused value would block an earlier step from out of sight.
+    // Discards an invalid value, which would otherwise block the earlier step.
     form.edit(() => form.preview);
     setIndex(index - 1);
-    return true;
   }
 
-  useEffect(() => {
-    if (index === 0 || Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      stepBack,
-    );
-    return () => subscription.remove();
-  });
+  useSystemBack(index > 0, stepBack);
 
   async function finish() {
     const plan = await form.confirmed();

@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { AccessibilityInfo, BackHandler, Platform } from "react-native";
 import { saveDraft } from "../../actions/studio.js";
 import { createDeviceScheduler } from "../../device/scheduler.js";
 import { createFakeBackend } from "../../test/fakes/backend/index.js";
@@ -110,6 +110,34 @@ test("the native time picker sets the wake time", async () => {
 
   expect(screen.getByText("7 h 30 min in bed")).toBeOnTheScreen();
 });
+
+test("a field error is announced to the screen reader", async () => {
+  renderApp(await launchAppWithPlan(), "/habit/screen");
+  fireEvent.changeText(await screen.findByLabelText("Check-ins a day"), "11");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    "Enter a whole number from 1 to 10.",
+  );
+});
+
+test("a running countdown keeps the screen awake", async () => {
+  const app = await launchAppWithPlan();
+  const setKeepAwake = jest.spyOn(app.system, "setKeepAwake");
+  renderApp(app, `/reminder/${TODAY}/movement.break.1`);
+  await pressButton("Start");
+  await pressButton("Pause");
+  expect(setKeepAwake.mock.calls).toEqual([[true], [false]]);
+});
+
+if (Platform.OS === "android") {
+  test("the system back button returns to the previous quiz step", async () => {
+    const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+    renderApp(await launchTestApp(), "/quiz");
+    await pressButton("Next");
+    const [, handleBackPress] = addBackListener.mock.lastCall;
+    act(() => handleBackPress());
+    expect(screen.getByText("Step 1 of 8")).toBeOnTheScreen();
+  });
+}
 
 test("the adoption sheet opens", async () => {
   renderApp(await launchAppWithPlan(), "/lifestyle/daily-calm");

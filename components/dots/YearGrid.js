@@ -8,12 +8,9 @@ import DotShapes, { CELL } from "./DotShapes.js";
 const COLUMNS = 25;
 const WIDTH = COLUMNS * CELL;
 const HEIGHT = Math.ceil(DOTS_A_YEAR / COLUMNS) * CELL;
-const FRAME = {
-  width: "100%",
-  maxWidth: 520,
-  alignSelf: "center",
-  aspectRatio: WIDTH / HEIGHT,
-};
+// Separate views, because Yoga applies aspectRatio before maxWidth.
+const CONTAINER_STYLE = { width: "100%", maxWidth: 520, alignSelf: "center" };
+const ASPECT_RATIO_STYLE = { aspectRatio: WIDTH / HEIGHT };
 
 export default memo(function YearGrid({
   dotYear: { states, todayIndex, todayFill },
@@ -50,33 +47,35 @@ export default memo(function YearGrid({
           ? `${summary} ${t("dots.today", { state: t(`dots.states.${today.state}`) })}`
           : summary
       }
-      style={FRAME}
+      style={CONTAINER_STYLE}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <DotShapes
-          dots={isFilling ? dots.filter((dot) => dot !== today) : dots}
-        />
-        {today && (
-          <Circle
-            testID="today-ring"
-            cx={today.x}
-            cy={today.y}
-            r={5.9}
-            fill="none"
-            stroke={colors.text}
-            strokeWidth={1.5}
+      <View style={ASPECT_RATIO_STYLE}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+          <DotShapes
+            dots={isFilling ? dots.filter((dot) => dot !== today) : dots}
           />
-        )}
-        {isFilling && (
-          <Circle
-            testID="today-fill"
-            cx={today.x}
-            cy={today.y}
-            r={todayFill && 1.2 + 3.2 * todayFill}
-            fill={colors.done}
-          />
-        )}
-      </Svg>
+          {today && (
+            <Circle
+              testID="today-ring"
+              cx={today.x}
+              cy={today.y}
+              r={5.9}
+              fill="none"
+              stroke={colors.text}
+              strokeWidth={1.5}
+            />
+          )}
+          {isFilling && (
+            <Circle
+              testID="today-fill"
+              cx={today.x}
+              cy={today.y}
+              r={todayFill && 1.2 + 3.2 * todayFill}
+              fill={colors.done}
+            />
+          )}
+        </Svg>
+      </View>
     </View>
   );
 });

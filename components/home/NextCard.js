@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 150,
+    minWidth: 150,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.md,

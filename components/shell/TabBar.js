@@ -1,7 +1,10 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { themedStyles, useLocale } from "../../context/ThemeContext.js";
 import { COLUMN, FONTS, RADIUS, SPACE } from "../../src/design/index.js";
 import { Icon, Text, Touchable } from "../ui/index.js";
+
+// iOS has no trait for "tab", so VoiceOver would not announce a control.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useLocale();
@@ -19,7 +22,7 @@ export default function TabBar({ state, navigation, insets }) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={selected}
               onPress={() => navigation.navigate(route.name)}
               style={[styles.tab, selected && styles.selected]}

@@ -5,6 +5,7 @@ import Column from "./Column.js";
 import Icon from "./Icon.js";
 import Line from "./Line.js";
 import Text from "./Text.js";
+import { useAnnouncement } from "./useAnnouncement.js";
 
 /** A card that says something about the screen's state. `actions` are the props of its buttons. */
 export default function Notice({
@@ -16,6 +17,8 @@ export default function Notice({
   ...props
 }) {
   const buttons = actions.filter(Boolean);
+  const isLiveRegion = props.role === "alert" || props.role === "status";
+  useAnnouncement(isLiveRegion && (title ?? body));
   return (
     <Card {...props}>
       <Line style={styles.top}>

@@ -71,6 +71,7 @@ export default function NumberRow({
           label={unit ? `${spokenLabel} (${unitName})` : spokenLabel}
           invalid={isRefused}
           inputMode={isWholeUnit(unit) ? "numeric" : "decimal"}
+          returnKeyType="done"
           selectTextOnFocus
           value={isOwnText ? typed.text : shown}
           onChangeText={change}

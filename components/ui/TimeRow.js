@@ -10,7 +10,7 @@ import Row from "./Row.js";
 
 /** The entry's control draws the field itself, or asks for a button that opens its picker. */
 export default function TimeRow({ label, hint, error, minute, onChange }) {
-  const { format, uses24Hour } = useLocale();
+  const { format, language, uses24Hour } = useLocale();
   const { scheme } = useTheme();
   const renderButton = (open) => (
     <Button
@@ -28,6 +28,7 @@ export default function TimeRow({ label, hint, error, minute, onChange }) {
         minute: onClock(minute),
         onChange,
         uses24Hour,
+        language,
         scheme,
         renderButton,
       })}

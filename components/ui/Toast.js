@@ -5,11 +5,14 @@ import Button from "./Button.js";
 import Line from "./Line.js";
 import RoundButton from "./RoundButton.js";
 import Text from "./Text.js";
+import { useAnnouncement } from "./useAnnouncement.js";
 
 export default function Toast({ message, isError, action, onClose }) {
   const { t } = useLocale();
   const styles = useStyles();
-  if (!useIsFocused()) return null;
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused && message);
+  if (!isFocused) return null;
   return (
     <Line gap="xs" style={[styles.toast, isError && styles.error]}>
       <Line fill spread wrap gap="sm">

@@ -6,6 +6,8 @@ export const hint = createSignal(null);
 
 export const system = {
   buzz() {},
+  async setKeepAwake() {},
+  setNativeTheme() {},
   hasExactAlarmSetting: false,
 
   async openSettings() {

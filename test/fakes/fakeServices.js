@@ -30,5 +30,11 @@ export const createFakeServices = () => ({
   scheduler: createRecordingScheduler(),
   tokenStore: createMemoryTokenStore(),
   files: createRecordingFiles(),
-  system: { buzz() {}, setDirection: () => false, hasExactAlarmSetting: false },
+  system: {
+    buzz() {},
+    async setKeepAwake() {},
+    setNativeTheme() {},
+    setDirection: () => false,
+    hasExactAlarmSetting: false,
+  },
 });
