@@ -89,7 +89,7 @@ async function visitStore(page, { inspectScreen, catalogue }) {
   await inspectScreen(page, "adoption");
 }
 
-async function visitStudio(page, { inspectScreen, catalogue }) {
+async function visitStudio(page, { inspectScreen }) {
   await page.goto("/studio");
   await page.getByText("Slow Sundays").waitFor();
   await inspectScreen(page, "studio");
