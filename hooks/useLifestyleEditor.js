@@ -5,16 +5,15 @@ import { BLANK_ITEM } from "../constants/defaults.js";
 import { useApp, useStored } from "../context/AppContext.js";
 import { useLocale } from "../context/ThemeContext.js";
 import { priceText, standingText } from "../src/i18n/lifestyleText.js";
-import { LifestyleContent } from "../utils/schemas/lifestyle.js";
 import { confirm } from "./common/ask.js";
 import { useExits } from "./common/useExits.js";
 import { useOnReturn } from "./common/useOnReturn.js";
-import { useProblems } from "./common/useProblems.js";
 import { useProducts } from "./common/useProducts.js";
 import { useStandings } from "./common/useStandings.js";
 import { useSystemBack } from "./common/useSystemBack.js";
 import { useTask } from "./common/useTask.js";
 import { useDraft } from "./useDraft.js";
+import { useDraftValidation } from "./useDraftValidation.js";
 
 /** The handlers keep their identity, so typing in one item redraws no other. */
 function useItems(change) {
@@ -58,10 +57,11 @@ export function useLifestyleEditor() {
   );
   const standings = useStandings();
   const { products } = useProducts();
-  const { problems, check } = useProblems(LifestyleContent, content);
   const items = useItems(change);
+  const { fieldErrors, validateDraft, scrollRef, handleItemLayout } =
+    useDraftValidation(content, items.handlers.setOpenId);
   const [stage, setStage] = useState("editing");
-  const [run, isBusy] = useTask();
+  const [run] = useTask();
   useOnReturn(
     () =>
       stage === "signingIn" &&
@@ -83,13 +83,13 @@ export function useLifestyleEditor() {
   }
 
   function beginPublishing() {
-    check();
+    validateDraft();
     setStage(standings.isSignedIn ? "publishing" : "signingIn");
     if (!standings.isSignedIn) router.navigate("/sign-in");
   }
 
   function preview() {
-    check();
+    validateDraft();
     setStage("previewing");
   }
 
@@ -108,10 +108,17 @@ export function useLifestyleEditor() {
   return {
     t,
     exits,
-    isBusy,
     standing: standingText(standing, locale),
     hiddenReason: standing?.hiddenReason && locale.embed(standing.hiddenReason),
-    form: { content, problems, products, change, ...items },
+    scrollRef,
+    form: {
+      content,
+      problems: fieldErrors,
+      products,
+      change,
+      onItemLayout: handleItemLayout,
+      ...items,
+    },
     previewProps: stage === "previewing" && {
       lifestyle: {
         ...content,

@@ -21,6 +21,7 @@ export default function LifestyleEditor() {
     exits,
     loading,
     form,
+    scrollRef,
     hiddenReason,
     previewProps,
     publishProps,
@@ -79,6 +80,7 @@ export default function LifestyleEditor() {
       onBack={exits.onBack}
       corner={<Chip title={t("studio.preview")} onPress={editor.preview} />}
       footer={footer}
+      scrollRef={scrollRef}
     >
       <Heading title={t("studio.editTitle")} subtitle={editor.standing} />
       {hiddenReason && (

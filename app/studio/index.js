@@ -14,7 +14,7 @@ import {
 import { useStudio } from "../../hooks/useStudio.js";
 
 export default function Studio() {
-  const { t, exits, isLoading, problem, lifestyles, habitPicker, ...studio } =
+  const { t, exits, isLoading, request, lifestyles, habitPicker, ...studio } =
     useStudio();
   const footer = (
     <>
@@ -29,7 +29,7 @@ export default function Studio() {
   return (
     <Screen onBack={exits.onBack} footer={footer}>
       <Heading title={t("studio.title")} subtitle={t("studio.pitch")} />
-      <Problem error={problem.error} onRetry={problem.reload} />
+      <Problem error={request.error} onRetry={request.reload} />
       {lifestyles.length === 0 &&
         (isLoading ? (
           <Spinner />
@@ -42,15 +42,15 @@ export default function Studio() {
         ))}
       {lifestyles.length > 0 && (
         <Group>
-          {lifestyles.map(({ id, content, standing, open }) => (
+          {lifestyles.map(({ id, content, statusText, onOpen }) => (
             <Row
               key={id}
               strong
               byUser
               leading={<IconTile {...lifestyleTile(content)} />}
               title={content.title.trim() || t("studio.untitled")}
-              subtitle={standing}
-              onPress={open}
+              subtitle={statusText}
+              onPress={onOpen}
             />
           ))}
         </Group>

@@ -54,6 +54,7 @@ export default function DraftForm({
   change,
   openId,
   handlers,
+  onItemLayout,
 }) {
   const locale = useLocale();
   const { t } = locale;
@@ -92,6 +93,7 @@ export default function DraftForm({
           canGrow={canGrow}
           problems={problems}
           handlers={handlers}
+          onLayout={onItemLayout}
         />
       ))}
       {canGrow && (

@@ -11,7 +11,7 @@ const Summary = memo(function Summary({
   name,
   category,
   subtitle,
-  isFaulty,
+  isInvalid,
   isOpen,
   index,
   isLast,
@@ -25,7 +25,7 @@ const Summary = memo(function Summary({
         strong
         byUser
         aria-expanded={isOpen}
-        color={isFaulty ? "danger" : "text"}
+        color={isInvalid ? "danger" : "text"}
         leading={<IconTile icon={category} />}
         title={name}
         subtitle={subtitle}
@@ -54,13 +54,18 @@ const Summary = memo(function Summary({
   );
 });
 
-export default memo(function DraftItem({ item, problems, ...place }) {
+export default memo(function DraftItem({
+  item,
+  problems,
+  onLayout,
+  ...summaryProps
+}) {
   const locale = useLocale();
   const { t } = locale;
   const { id } = item;
-  const { changeList } = place.handlers;
-  const path = `items.${place.index}.`;
-  const isFaulty = Object.keys(problems).some((each) => each.startsWith(path));
+  const { changeList } = summaryProps.handlers;
+  const path = `items.${summaryProps.index}.`;
+  const isInvalid = Object.keys(problems).some((each) => each.startsWith(path));
   const changeItem = useCallback(
     (change) =>
       changeList((items) =>
@@ -69,20 +74,20 @@ export default memo(function DraftItem({ item, problems, ...place }) {
     [changeList, id],
   );
   return (
-    <Card flush testID="draft-item">
+    <Card flush testID="draft-item" onLayout={(event) => onLayout(id, event)}>
       <Summary
-        {...place}
+        {...summaryProps}
         id={id}
         name={item.title.trim() || t("studio.untitled")}
         category={item.category}
         subtitle={
-          isFaulty && !place.isOpen
+          isInvalid && !summaryProps.isOpen
             ? t("studio.needsAttention")
             : ruleAndDays(item, locale)
         }
-        isFaulty={isFaulty}
+        isInvalid={isInvalid}
       />
-      {place.isOpen && (
+      {summaryProps.isOpen && (
         <Column gap="lg" style={styles.editor}>
           <ItemEditor
             item={item}

@@ -1,5 +1,11 @@
+import { saveDraft } from "../../actions/studio.js";
 import { MODERATOR_EMAIL } from "../../dev/addresses.js";
-import { buildItem, buildPlan } from "../helpers/builders.js";
+import {
+  buildItem,
+  buildItems,
+  buildLifestyleContent,
+  buildPlan,
+} from "../helpers/builders.js";
 import { launchAppWithPlan } from "../helpers/testApp.js";
 import { createUniqueEmail } from "./support/devBackend.js";
 import {
@@ -112,6 +118,32 @@ test("a draft is saved as it is typed, offline and signed out", async ({
   await reconnectNetwork(page);
   await page.reload();
   await expect(getScreen(page)).toContainText("Unfinished idea");
+});
+
+test("Publish scrolls to the first invalid item of a long draft", async ({
+  openPhone,
+}) => {
+  const seedApp = await launchAppWithPlan();
+  const items = buildItems(20).with(16, buildItem({ title: "" }));
+  await saveDraft(seedApp, "draft", buildLifestyleContent({ items }));
+  const page = await openPhone({ seedApp, path: "/studio/draft" });
+  await clickButton(page, "Publish");
+  await expect(
+    page.getByText("A name needs 1 to 60 characters."),
+  ).toBeInViewport();
+});
+
+test("Start from my day rejects a selection of over 30 items", async ({
+  openPhone,
+}) => {
+  const plan = buildPlan({ params: { screen: { checkIns: 10 } } });
+  const page = await openPhone({
+    seedApp: await launchAppWithPlan({ plan }),
+    path: "/studio",
+  });
+  await clickButton(page, "Start from my day");
+  await expect(getDialog(page)).toContainText("37 of 30");
+  await expect(getButton(page, "Continue")).toBeDisabled();
 });
 
 test("an item can be moved up", async ({ homePage: page }) => {

@@ -1,33 +1,30 @@
 import { groupBy } from "../common/collections.js";
-import { findHabit, isBaseHabit } from "../plan/habits.js";
+import { findHabit } from "../plan/habits.js";
 import { layOutWeek } from "../schedule/layout.js";
 
-function ruleOf(plan, { role, habitId, minute }, frame) {
+function deriveTimeRule(plan, { role, habitId, minute }, frame) {
   if (role === "item") return findHabit(plan, habitId).params.rule;
   return role === "screensOff" || role === "cutoff"
     ? { kind: "beforeBed", minutes: frame.bed - minute }
     : { kind: "afterWake", minutes: minute - frame.wake };
 }
 
-/**
- * The user's own reminders as { slot, rule, days }, timed so that they fit any sleeper.
- * Adopted items stay out, as do custom habits that were not chosen.
- */
-export function shareableSlots(plan, customIds) {
-  const own = {
+/** Returns a { slot, rule, days } for each slot of the habits `habitIds`, with base habits timed relative to wake or bed. */
+export function listShareableSlots(plan, habitIds) {
+  const selectedPlan = {
     ...plan,
     lifestyles: [],
-    habits: plan.habits.filter(
-      (habit) => isBaseHabit(habit) || customIds.includes(habit.id),
-    ),
+    habits: plan.habits.filter(({ id }) => habitIds.includes(id)),
   };
-  const showings = layOutWeek(own).flatMap(({ weekday, frame, slots }) =>
-    slots.map((slot) => ({ weekday, frame, slot })),
+  const occurrences = layOutWeek(selectedPlan).flatMap(
+    ({ weekday, frame, slots }) =>
+      slots.map((slot) => ({ weekday, frame, slot })),
   );
-  return [...groupBy(showings, ({ slot }) => slot.id).values()].map(
+
+  return [...groupBy(occurrences, ({ slot }) => slot.id).values()].map(
     (group) => ({
       slot: group[0].slot,
-      rule: ruleOf(plan, group[0].slot, group[0].frame),
+      rule: deriveTimeRule(plan, group[0].slot, group[0].frame),
       days: group.map(({ weekday }) => weekday),
     }),
   );

@@ -28,5 +28,10 @@ export const layOutDay = memoize((plan, weekday) => {
 export const layOutWeek = (plan) =>
   EVERY_DAY.map((weekday) => layOutDay(plan, weekday));
 
+export const hasScheduledSlot = (plan, habitId) =>
+  layOutWeek(plan).some(({ slots }) =>
+    slots.some((slot) => slot.habitId === habitId),
+  );
+
 export const busiestDayCount = (plan) =>
   Math.max(...layOutWeek(plan).map(({ slots }) => slots.length));

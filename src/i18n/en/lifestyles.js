@@ -95,7 +95,7 @@ export const studio = {
   new: "New lifestyle",
   fromDay: "Start from my day",
   pickHabits:
-    "Tick any custom habits that you want to include. Your weight and water amounts always stay out.",
+    "Tick the habits that you want to include. Your weight and water amounts always stay out.",
   editTitle: "Your lifestyle",
   untitled: "Untitled",
   you: "You",

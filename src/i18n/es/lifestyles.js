@@ -98,7 +98,7 @@ export const studio = {
   new: "Nueva rutina",
   fromDay: "Partir de mi día",
   pickHabits:
-    "Marca los hábitos personales que quieras incluir. Tu peso y tus cantidades de agua nunca se incluyen.",
+    "Marca los hábitos que quieras incluir. Tu peso y tus cantidades de agua nunca se incluyen.",
   editTitle: "Tu rutina",
   untitled: "Sin título",
   you: "Tú",

@@ -99,7 +99,7 @@ export const studio = {
   new: "Nouvelle routine",
   fromDay: "Partir de ma journée",
   pickHabits:
-    "Cochez les habitudes perso à inclure. Votre poids et vos quantités d’eau n’y figurent jamais.",
+    "Cochez les habitudes à inclure. Votre poids et vos quantités d’eau ne sont jamais repris.",
   editTitle: "Votre routine",
   untitled: "Sans titre",
   you: "Vous",
