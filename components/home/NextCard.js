@@ -1,9 +1,10 @@
-import { memo } from "react";
+import { memo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { useLocale } from "../../context/ThemeContext.js";
 import { SPACE } from "../../src/design/index.js";
 import { slotMessage, slotTitle } from "../../src/i18n/slotText.js";
 import { slotTile } from "../reminder/index.js";
+import { DOUBLE_TAP_INTERVAL_MS } from "../ui/doubleTap.js";
 import {
   Button,
   Card,
@@ -25,6 +26,16 @@ export default memo(function NextCard({
 }) {
   const locale = useLocale();
   const { t, format } = locale;
+  const lastDoneTime = useRef(-Infinity);
+
+  // The card advances on Done, so the second tap of a double tap would answer the next reminder.
+  function handleDone() {
+    const elapsedMs = performance.now() - lastDoneTime.current;
+    if (elapsedMs < DOUBLE_TAP_INTERVAL_MS) return;
+    lastDoneTime.current = performance.now();
+    onToggle(slot, true);
+  }
+
   const summary = slot && (
     <>
       <IconTile {...slotTile(slot)} large />
@@ -54,11 +65,7 @@ export default memo(function NextCard({
           <Touchable onPress={() => onOpen(slot)} style={styles.summary}>
             {summary}
           </Touchable>
-          <Button
-            compact
-            title={t("common.done")}
-            onPress={() => onToggle(slot, true)}
-          />
+          <Button compact title={t("common.done")} onPress={handleDone} />
         </Line>
       )}
       {slot && <Text color="secondary">{slotMessage(slot, locale)}</Text>}

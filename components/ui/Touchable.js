@@ -1,6 +1,8 @@
+import { useId } from "react";
 import { Pressable } from "react-native";
 import { useTheme } from "../../context/ThemeContext.js";
 import { PRESSED, PRESSED_IN_MOTION } from "../../src/design/index.js";
+import { isTapThrough } from "./doubleTap.js";
 
 const DISABLED = { opacity: 0.45 };
 
@@ -12,7 +14,12 @@ export default function Touchable({
   style,
   ...props
 }) {
+  const controlId = useId();
   const pressedStyle = useTheme().reducesMotion ? PRESSED : PRESSED_IN_MOTION;
+
+  function handlePress(event) {
+    if (!isTapThrough(event, controlId)) onPress();
+  }
 
   // In a browser, Space presses only buttons by itself.
   function pressOnSpace(event) {
@@ -27,7 +34,7 @@ export default function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       onKeyDown={pressOnSpace}
       style={({ pressed }) => [
         style,

@@ -52,6 +52,22 @@ test("a second tap undoes a tick", async ({ homePage: page }) => {
   await expect(page.getByText("0 of 23 done")).toBeVisible();
 });
 
+test("a double tap on the Next card's Done answers one reminder", async ({
+  homePage: page,
+}) => {
+  await expect(getReminderRows(page)).toHaveCount(23);
+  // Freezes the interval between the taps, whatever the speed of the machine.
+  await page.evaluate(() => {
+    const frozenTime = performance.now();
+    performance.now = () => frozenTime;
+  });
+  await clickButton(page, "Done");
+  await expect(page.getByTestId("next-card")).toContainText("Refill 1 of 6");
+  await clickButton(page, "Done");
+  await page.reload();
+  await expect(page.getByText("1 of 23 done")).toBeVisible();
+});
+
 test("a snoozed reminder fires again after 10 minutes", async ({
   openPhone,
 }) => {
