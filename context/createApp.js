@@ -40,6 +40,8 @@ export function createApp({ billing = NO_BILLING, ...services }) {
     isOnline: createSignal(true),
     testReminderAt: createSignal(0),
     tuneUp: createSignal(null),
+    /** Step countdowns by "<date>/<slot id>", which keep running after their screen closes. */
+    countdowns: createSignal({}),
     /** A shared link that waits for the quiz to end. */
     pendingLink: createSignal(null),
     question: createSignal(null),

@@ -14,6 +14,7 @@ import { goTo } from "./common/navigation.js";
 import { useAccess } from "./common/useAccess.js";
 import { useTask } from "./common/useTask.js";
 import { useToday } from "./common/useToday.js";
+import { useBoughtLifestyles } from "./useBoughtLifestyles.js";
 
 function useSyncStatus() {
   const app = useApp();
@@ -69,6 +70,7 @@ export function useAccount() {
     hasExpired: session === "expired",
     access: accessText(useAccess(), app.present(), locale),
     syncStatus: useSyncStatus(),
+    boughtLifestyles: useBoughtLifestyles(),
     signOut: () => run(confirmAndSignOut),
     deleteAccount: () =>
       run(

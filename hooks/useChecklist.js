@@ -1,6 +1,6 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { tickSteps } from "../actions/answers.js";
-import { useApp } from "../context/AppContext.js";
+import { useApp, useSignal } from "../context/AppContext.js";
 import {
   advanceCountdown,
   isRunning,
@@ -24,12 +24,18 @@ function useKeepAwake(isEnabled) {
 
 export function useChecklist(target, steps, stepsDone) {
   const app = useApp();
-  const [started, setStarted] = useState(null);
+  const countdownKey = `${target.date}/${target.slotId}`;
+  const savedCountdown = useSignal(app.countdowns)[countdownKey];
+  const saveCountdown = (nextCountdown) =>
+    app.countdowns.set({
+      ...app.countdowns.get(),
+      [countdownKey]: nextCountdown,
+    });
   const openSteps = steps.filter(({ id }) => !stepsDone.includes(id));
   // A step that is ticked by hand takes its countdown with it.
-  const current = openSteps.find(({ id }) => id === started?.stepId);
+  const current = openSteps.find(({ id }) => id === savedCountdown?.stepId);
   const step = current ?? openSteps.find(({ durationSec }) => durationSec);
-  const countdown = current ? started : step && readyCountdown(step);
+  const countdown = current ? savedCountdown : step && readyCountdown(step);
 
   const save = (stepIds, isTicked) =>
     tickSteps(app, target, stepIds, isTicked).catch(app.report);
@@ -41,7 +47,7 @@ export function useChecklist(target, steps, stepsDone) {
       at,
     );
     if (finished.length === 0) return;
-    setStarted(next);
+    saveCountdown(next);
     save(finished, true);
     app.system.buzz();
   });
@@ -53,14 +59,14 @@ export function useChecklist(target, steps, stepsDone) {
     steps,
     stepsDone,
     tick(stepIds, isTicked) {
-      if (stepIds.includes(started?.stepId)) setStarted(null);
+      if (stepIds.includes(savedCountdown?.stepId)) saveCountdown(null);
       save(stepIds, isTicked);
     },
     timer: step && {
       step,
       leftMs: msLeft(countdown, now),
       state: isRunning(countdown) ? "running" : idleState,
-      toggle: () => setStarted(startedOrPaused(countdown, app.clock.now())),
+      toggle: () => saveCountdown(startedOrPaused(countdown, app.clock.now())),
     },
   };
 }

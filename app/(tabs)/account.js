@@ -52,8 +52,16 @@ export default function Account() {
           <Row title={t("moderation.title")} onPress={account.openModeration} />
         )}
       </Group>
+      {account.boughtLifestyles.length > 0 && (
+        <Group title={t("account.purchases")}>
+          {account.boughtLifestyles.map(({ id, title, onOpen }) => (
+            <Row key={id} byUser title={title} onPress={onOpen} />
+          ))}
+        </Group>
+      )}
       {user && (
         <Group>
+          {" "}
           <Row title={t("account.signOut")} onPress={account.signOut} />
           <Row
             color="danger"

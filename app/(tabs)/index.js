@@ -8,13 +8,13 @@ import {
 import { EntryList, ReminderRow } from "../../components/reminder/index.js";
 import { Notice, Screen, SectionTitle } from "../../components/ui/index.js";
 import { useDoneEarlier, useHome, useSlotStatus } from "../../hooks/useHome.js";
-import { useHomeHeader } from "../../hooks/useHomeHeader.js";
+import { useTodaySummary } from "../../hooks/useTodaySummary.js";
 
 // The header, rows and footer each subscribe to today's answers, so a tick does not re-render the list.
 
-function HomeHeader({ onOpen, onToggle }) {
+function TodaySummary({ onOpen, onToggle }) {
   const { summary, notices, offers, nextReminder, listHeading } =
-    useHomeHeader();
+    useTodaySummary();
 
   return (
     <>
@@ -32,7 +32,7 @@ function HomeHeader({ onOpen, onToggle }) {
   );
 }
 
-function HomeRow({ slot, ...rowProps }) {
+function TodayRow({ slot, ...rowProps }) {
   const { status, note } = useSlotStatus(slot);
   return (
     <ReminderRow
@@ -45,7 +45,7 @@ function HomeRow({ slot, ...rowProps }) {
   );
 }
 
-function HomeFooter({ today, slots, onToggle }) {
+function DoneEarlier({ today, slots, onToggle }) {
   const { title, entries } = useDoneEarlier(today, slots);
   if (entries.length === 0) return null;
 
@@ -62,9 +62,9 @@ export default function Home() {
   const list = (
     <ReminderList
       slots={slots}
-      header={<HomeHeader {...handlers} />}
-      renderRow={(rowProps) => <HomeRow {...rowProps} {...handlers} />}
-      footer={<HomeFooter today={today} slots={slots} {...handlers} />}
+      header={<TodaySummary {...handlers} />}
+      renderRow={(rowProps) => <TodayRow {...rowProps} {...handlers} />}
+      footer={<DoneEarlier today={today} slots={slots} {...handlers} />}
     />
   );
 

@@ -89,7 +89,7 @@ export default function Lifestyle() {
         {status !== "published" && (
           <Notice title={t(`studio.statuses.${status}`)} />
         )}
-        {locked && (
+        {locked && !detail.isAdopted && (
           <Notice
             icon="lock"
             body={t(buy ? "lifestyle.locked" : "errors.purchase_unconfirmed")}

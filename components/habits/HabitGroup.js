@@ -2,6 +2,8 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { useLocale } from "../../context/ThemeContext.js";
 import { SPACE } from "../../src/design/index.js";
 import { habitName, habitSummary } from "../../src/i18n/habitText.js";
+import { isBaseHabit } from "../../utils/plan/habits.js";
+import { hasScheduledSlot } from "../../utils/schedule/layout.js";
 import { Column, Group, IconTile, Line, Row, Toggle } from "../ui/index.js";
 
 const MIN_WIDTH_FOR_CHEVRON = 360;
@@ -15,6 +17,13 @@ export default function HabitGroup({
 }) {
   const locale = useLocale();
   const { width, fontScale } = useWindowDimensions();
+  function formatSubtitle(habit) {
+    const summary = habitSummary(plan, habit, locale);
+    const isDropped =
+      habit.enabled && !isBaseHabit(habit) && !hasScheduledSlot(plan, habit.id);
+    return isDropped ? `${summary}\n${locale.t("adopt.dropped")}` : summary;
+  }
+
   return (
     <Group>
       {habits.map((habit) => (
@@ -29,7 +38,7 @@ export default function HabitGroup({
                 />
               }
               title={habitName(habit, locale)}
-              subtitle={habitSummary(plan, habit, locale)}
+              subtitle={formatSubtitle(habit)}
               showsChevron={width / fontScale >= MIN_WIDTH_FOR_CHEVRON}
               onPress={() => onEdit(habit)}
             />

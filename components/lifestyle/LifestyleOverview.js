@@ -2,7 +2,10 @@ import { useState } from "react";
 import { useLocale } from "../../context/ThemeContext.js";
 import { SPACE } from "../../src/design/index.js";
 import { tagName } from "../../src/i18n/lifestyleText.js";
-import { usualFrame } from "../../utils/schedule/frame.js";
+import {
+  isWithinReminderHours,
+  usualFrame,
+} from "../../utils/schedule/frame.js";
 import { minuteOfRule } from "../../utils/schedule/habitRules.js";
 import {
   Column,
@@ -15,15 +18,18 @@ import {
 } from "../ui/index.js";
 import { lifestyleTile } from "./lifestyleTile.js";
 
-function ItemRow({ item: { category, title, days, checklist, minute } }) {
-  const { format, text } = useLocale();
+function ItemRow({
+  item: { category, title, days, checklist, minute, isDropped },
+}) {
+  const { t, format, text } = useLocale();
+  const timing = `${format.time(minute)} · ${format.weekdays(days)}`;
   const [isOpen, setIsOpen] = useState(false);
   const row = {
     strong: true,
     byUser: true,
     leading: <IconTile icon={category} />,
     title: text(title),
-    subtitle: `${format.time(minute)} · ${format.weekdays(days)}`,
+    subtitle: isDropped ? `${timing}\n${t("adopt.dropped")}` : timing,
   };
   if (!checklist) return <Row {...row} />;
   return (
@@ -55,10 +61,15 @@ export default function LifestyleOverview({
   const { t, text, embed } = locale;
   const { title, description, creator, tags, adoptCount } = lifestyle;
   const items = lifestyle.items
-    .map((item) => ({
-      ...item,
-      minute: minuteOfRule(usualFrame(profile, item.days), item.rule),
-    }))
+    .map((item) => {
+      const frame = usualFrame(profile, item.days);
+      const minute = minuteOfRule(frame, item.rule);
+      return {
+        ...item,
+        minute,
+        isDropped: !isWithinReminderHours(frame, minute),
+      };
+    })
     .sort((first, second) => first.minute - second.minute);
   const details = [
     price,

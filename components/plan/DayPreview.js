@@ -37,6 +37,15 @@ export default memo(function DayPreview({ plan, habitId }) {
 
   return (
     <>
+      {dropped.length > 0 && (
+        <Notice
+          role="status"
+          icon="warning"
+          color="warning"
+          title={t("preview.dropped")}
+          body={format.list(dropped)}
+        />
+      )}
       <Card testID="day-preview">
         <Text variant="overline" color="muted">
           {t("preview.yourDay")}
@@ -58,15 +67,6 @@ export default memo(function DayPreview({ plan, habitId }) {
           />
         )}
       </Card>
-      {dropped.length > 0 && (
-        <Notice
-          role="status"
-          icon="warning"
-          color="warning"
-          title={t("preview.dropped")}
-          body={format.list(dropped)}
-        />
-      )}
     </>
   );
 });

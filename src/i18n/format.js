@@ -101,11 +101,14 @@ export function createFormat(
       getFormatter(Intl.NumberFormat, tag, "percent", {
         style: "percent",
       }).format(share),
-    price: ({ amount: value, currency }) =>
-      getFormatter(Intl.NumberFormat, tag, currency, {
+    price({ amount: value, currency }) {
+      const text = getFormatter(Intl.NumberFormat, tag, currency, {
         style: "currency",
         currency,
-      }).format(value),
+      }).format(value);
+      // In right-to-left text, a trailing "US$" renders as "$US" without a left-to-right mark.
+      return tag.startsWith("ar") ? `${text}\u200e\u200f` : text;
+    },
     /** As a field shows it for editing. */
     typed: (value) =>
       getFormatter(Intl.NumberFormat, tag, "typed", {

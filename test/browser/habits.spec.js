@@ -1,3 +1,4 @@
+import { buildItem, buildPlan } from "../helpers/builders.js";
 import { launchAppWithPlan } from "../helpers/testApp.js";
 import { expect, test } from "./support/fixtures.js";
 import { openHabitEditor, saveAndOpenHome } from "./support/flows.js";
@@ -67,6 +68,21 @@ test("a custom habit appears on Home with its checklist", async ({
   await addCustomHabit(page);
   await getReminderRows(page, "08:00Vitamins").getByRole("button").click();
   await expect(page.getByRole("checkbox")).toHaveText(["Take them with water"]);
+});
+
+test("a habit that falls in the quiet hours is marked in the list", async ({
+  openPhone,
+}) => {
+  const plan = buildPlan({
+    items: [buildItem({ rule: { kind: "beforeBed", minutes: 30 } })],
+  });
+  const page = await openPhone({
+    seedApp: await launchAppWithPlan({ plan }),
+    path: "/habits",
+  });
+  await expect(page.getByRole("button", { name: "Stretch" })).toContainText(
+    "Left out: it falls in your quiet hours",
+  );
 });
 
 test("a custom habit can be deleted", async ({ homePage: page }) => {

@@ -1,3 +1,4 @@
+import { buildPlan } from "../helpers/builders.js";
 import { launchAppWithPlan } from "../helpers/testApp.js";
 import { TODAY } from "../helpers/time.js";
 import {
@@ -97,6 +98,29 @@ test("a running countdown completes its steps across a clock jump", async ({
   for (const buttonName of ["Dev tools", "+10 min", "Close"])
     await clickButton(page, buttonName);
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(4);
+});
+
+test("a countdown keeps running after its screen is closed", async ({
+  openPhone,
+}) => {
+  const page = await openReminderAt(openPhone, "nutrition.cutoff.1", "20:01");
+  await clickButton(page, "Start");
+  await clickButton(page, "Back");
+  await getReminderRows(page, "Eating cutoff").getByRole("button").click();
+  await expect(getButton(page, "Pause")).toBeVisible();
+});
+
+test("a night shift's wake on the same date is not called tomorrow", async ({
+  openPhone,
+}) => {
+  const plan = buildPlan({ profile: { wakeTime: "20:00", bedTime: "11:00" } });
+  const page = await openPhone({
+    seedApp: await launchAppWithPlan({ plan }),
+    localTime: `${TODAY}T10:40`,
+  });
+  await expect(page.getByTestId("next-card")).toContainText(
+    "Next · 20:00Wake up",
+  );
 });
 
 test("a running check-in shows its remaining time", async ({ openPhone }) => {

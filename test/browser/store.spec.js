@@ -87,6 +87,22 @@ test("buying a paid lifestyle allows its adoption, with steps", async ({
   );
 });
 
+test("Account lists a purchased lifestyle", async ({ homePage: page }) => {
+  await openLifestyle(page, "Desk Posture Reset");
+  await clickRow(page, "Buy ·");
+  await clickButton(page, "Back");
+  await openTab(page, "Account");
+  await expect(getButton(page, "Desk Posture Reset")).toBeVisible();
+});
+
+test("Home mentions the trial on its last day", async ({ openPhone }) => {
+  const page = await openPhone({
+    seedApp: await launchAppWithPlan(),
+    localTime: "2027-01-20T06:00",
+  });
+  await expect(getScreen(page)).toContainText("1 day left in your trial");
+});
+
 for (const purchaseOutcome of ["cancel", "fail"]) {
   test(`a purchase with the outcome "${purchaseOutcome}" reports that nothing changed`, async ({
     openPhone,

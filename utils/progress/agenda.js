@@ -1,8 +1,9 @@
 import { isEarlierId } from "../schedule/slotIds.js";
 import { snoozeEnd } from "../schedule/snooze.js";
 import { timetableOn } from "../schedule/timetable.js";
-import { addDays, datesBetween } from "../time/dates.js";
+import { addDays, datesBetween, daysBetween } from "../time/dates.js";
 import { MINUTE_MS } from "../time/minutes.js";
+import { localDate } from "../time/zones.js";
 import {
   entriesOf,
   explainEntry,
@@ -38,19 +39,25 @@ function upNext(slots, answers, now) {
   return justRung.pop() ?? rings.find(({ at }) => at > now);
 }
 
-function firstAfter({ plan, totals }, today, timeZone) {
-  const tomorrow = addDays(today, 1);
-  const firstOn = (date) => timetableOn(plan, date, timeZone).slots[0];
-  const date = datesBetween(tomorrow, addDays(today, 7)).find(
-    (each) => !isPausedOn(totals, each) && firstOn(each),
+/** The first slot of the next unpaused day. `when` follows the calendar, since a night shift's next day can start today. */
+function findNextDaySlot({ plan, totals }, today, moment) {
+  const getFirstSlot = (date) =>
+    timetableOn(plan, date, moment.timeZone).slots[0];
+  const nextDate = datesBetween(addDays(today, 1), addDays(today, 7)).find(
+    (date) => !isPausedOn(totals, date) && getFirstSlot(date),
   );
-  return (
-    date && {
-      slot: firstOn(date),
-      minute: firstOn(date).minute,
-      when: date === tomorrow ? "tomorrow" : "later",
-    }
+  if (!nextDate) return undefined;
+
+  const slot = getFirstSlot(nextDate);
+  const dayOffset = daysBetween(
+    localDate(moment),
+    localDate({ ...moment, now: slot.at }),
   );
+  return {
+    slot,
+    minute: slot.minute,
+    when: ["next", "tomorrow"][dayOffset] ?? "later",
+  };
 }
 
 /** What Home puts first: a reminder that has just rung, the next one, or why there is none. Null on a paused day. */
@@ -67,7 +74,7 @@ export function outlookOf({ plan, totals, log }, today, { now, timeZone }) {
     };
   return {
     rest: isClosed ? "closed" : "clear",
-    ...firstAfter({ plan, totals }, today, timeZone),
+    ...findNextDaySlot({ plan, totals }, today, { now, timeZone }),
   };
 }
 
@@ -87,4 +94,4 @@ export const doneEarlier = (log, slots) =>
     ({ id, answer }) =>
       isEarlierId(id) ||
       (isDone(answer) && !slots.some((slot) => slot.id === id)),
-  );
+  ).sort((first, second) => first.minute - second.minute);

@@ -36,6 +36,9 @@ export const usualFrame = (profile, days = EVERY_DAY) =>
     days.find((day) => !profile.weekendDays.includes(day)) ?? days[0],
   );
 
+export const isWithinReminderHours = ({ wake, boundary }, minute) =>
+  minute >= wake && minute <= boundary;
+
 /** Places a clock time in the day: the night's first half is late, its second half early. */
 export function placeClockTime({ wake, bed }, minuteOfClock) {
   const minute = wake + onClock(minuteOfClock - wake);

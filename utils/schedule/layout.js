@@ -1,27 +1,29 @@
 import { EVERY_DAY } from "../../constants/options.js";
 import { memoize } from "../common/collections.js";
 import { sessionOf } from "./checkIns.js";
-import { dayFrame } from "./frame.js";
+import { dayFrame, isWithinReminderHours } from "./frame.js";
 import { slotsOfHabit } from "./habitRules.js";
 import { settleCollisions } from "./overlay.js";
 
 /** The one place where a day's slots are made: for the list, every preview and the scheduler. */
 export const layOutDay = memoize((plan, weekday) => {
   const frame = dayFrame(plan.profile, weekday);
-  const wanted = plan.habits.flatMap((habit) =>
+  const candidateSlots = plan.habits.flatMap((habit) =>
     slotsOfHabit(plan, habit, frame, weekday),
   );
-  const fits = ({ minute }) => minute >= frame.wake && minute <= frame.boundary;
-  const isKept = (slot) => sessionOf(slot, wanted).every(fits);
+  const isKept = (slot) =>
+    sessionOf(slot, candidateSlots).every(({ minute }) =>
+      isWithinReminderHours(frame, minute),
+    );
   return {
     weekday,
     frame,
     slots: settleCollisions(
-      wanted.filter(isKept),
+      candidateSlots.filter(isKept),
       frame.boundary,
       plan.lifestyles,
     ),
-    dropped: wanted.filter((slot) => !isKept(slot)),
+    dropped: candidateSlots.filter((slot) => !isKept(slot)),
   };
 });
 

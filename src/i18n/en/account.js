@@ -5,6 +5,7 @@ export const account = {
   signedOut: "Not signed in",
   pitch:
     "An account keeps your plan and dots safe, and the same on every phone.",
+  purchases: "Purchases",
   sync: "Sync",
   syncNow: "Sync now",
   syncing: "Syncing…",

@@ -5,6 +5,7 @@ export const account = {
   signedOut: "No has iniciado sesión",
   pitch:
     "Con una cuenta, tu plan y tus puntos están a salvo y son los mismos en todos tus teléfonos.",
+  purchases: "Compras",
   sync: "Sincronización",
   syncNow: "Sincronizar ahora",
   syncing: "En curso…",

@@ -5,6 +5,7 @@ export const account = {
   signedOut: "Aucun compte connecté",
   pitch:
     "Avec un compte, votre programme et vos points sont à l’abri, et identiques sur tous vos téléphones.",
+  purchases: "Achats",
   sync: "Synchronisation",
   syncNow: "Synchroniser",
   syncing: "En cours…",
