@@ -61,7 +61,6 @@ export default function Account() {
       )}
       {user && (
         <Group>
-          {" "}
           <Row title={t("account.signOut")} onPress={account.signOut} />
           <Row
             color="danger"

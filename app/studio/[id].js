@@ -77,6 +77,7 @@ export default function LifestyleEditor() {
   );
   return (
     <Screen
+      key="form"
       onBack={exits.onBack}
       corner={<Chip title={t("studio.preview")} onPress={editor.preview} />}
       footer={footer}

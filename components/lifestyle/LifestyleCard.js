@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { useLocale } from "../../context/ThemeContext.js";
+import { useLocale, useTheme } from "../../context/ThemeContext.js";
 import { tagName } from "../../src/i18n/lifestyleText.js";
 import {
   dailyItemCount,
@@ -10,6 +10,7 @@ import { lifestyleTile } from "./lifestyleTile.js";
 
 export default memo(function LifestyleCard({ lifestyle, badge, onOpen }) {
   const locale = useLocale();
+  const maxLineCount = useTheme().hasLargeText ? 12 : 4;
   const { t, text, embed } = locale;
   const {
     title,
@@ -43,7 +44,7 @@ export default memo(function LifestyleCard({ lifestyle, badge, onOpen }) {
           </Column>
         </Line>
         {text(description) !== "" && (
-          <Text color="secondary" byUser numberOfLines={4}>
+          <Text color="secondary" byUser numberOfLines={maxLineCount}>
             {firstSentence(text(description))}
           </Text>
         )}

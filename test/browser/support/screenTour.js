@@ -127,7 +127,8 @@ async function visitModeratorScreens({
   const seedApp = await launchAppWithPlan(getBackendServices(devBackend));
   await enterAccount(seedApp, JSON.parse(process.env.MODERATOR_SESSION));
   await saveDraft(seedApp, "draft", buildLifestyleContent());
-  await setLanguage(seedApp, language);
+  // Device only, since other tests share this account's profile.
+  await seedApp.store.updateDevice({ language });
   const page = await openPhone({ seedApp });
 
   await openTab(page, catalogue.tabs.account);
