@@ -16,7 +16,7 @@ const UNTOUCHED_STAMP = 1;
 export const isLocked = ({ store, entitlements, present }) =>
   accessOf(store.get().plan.profile, entitlements.get(), present()).isLocked;
 
-export function refuseCrowdedDay(before, after) {
+function assertSlotLimit(before, after) {
   const count = busiestDayCount(after);
   if (count > MAX_SLOTS_A_DAY && count > busiestDayCount(before)) {
     throw new Refusal("too_many_slots", { total: count, max: MAX_SLOTS_A_DAY });
@@ -66,7 +66,7 @@ export const editSchedule = (app, edit) =>
   editPlan(app, (plan) => {
     if (isLocked(app)) throw new Refusal("locked");
     const edited = edit(plan);
-    refuseCrowdedDay(plan, edited);
+    assertSlotLimit(plan, edited);
     return edited;
   });
 

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
+import { KeyboardAvoidingView, ScrollView } from "react-native";
 import { themedStyles, useLocale } from "../../context/ThemeContext.js";
 import { RADIUS, SPACE } from "../../src/design/index.js";
 import Button from "./Button.js";
 import Direction from "./Direction.js";
+import ModalOverlay from "./ModalOverlay.js";
 import Text from "./Text.js";
 
 /** Open for as long as it is mounted. Escape and Android's back button cancel it. */
@@ -16,14 +17,7 @@ export default function Dialog({
   const { t } = useLocale();
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <ModalOverlay label={title} onClose={onCancel}>
       <Direction style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.centre}>
           <ScrollView
@@ -44,7 +38,7 @@ export default function Dialog({
           </ScrollView>
         </KeyboardAvoidingView>
       </Direction>
-    </Modal>
+    </ModalOverlay>
   );
 }
 

@@ -1,6 +1,6 @@
 // Not in the barrel: with its animation library it is large, so it loads after Home.
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
@@ -11,6 +11,7 @@ import {
 import { COLUMN, RADIUS, SHEET_MS, SPACE } from "../../src/design/index.js";
 import Direction from "./Direction.js";
 import Line from "./Line.js";
+import ModalOverlay from "./ModalOverlay.js";
 import RoundButton from "./RoundButton.js";
 import Text from "./Text.js";
 
@@ -31,14 +32,7 @@ export default function Sheet({ title, footer, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalOverlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <BottomSheet
           accessible={false}
@@ -75,7 +69,7 @@ export default function Sheet({ title, footer, onClose, children }) {
           </Direction>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalOverlay>
   );
 }
 

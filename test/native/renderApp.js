@@ -5,31 +5,7 @@ import TimePicker from "../../device/TimePicker.js";
 
 /** Renders the real routes at `initialUrl`, on the services and storage of `testApp`. */
 export function renderApp(testApp, initialUrl = "/") {
-  const {
-    apiUrl,
-    fetch,
-    disk,
-    makeId,
-    clock,
-    scheduler,
-    tokenStore,
-    files,
-    system,
-    billing,
-  } = testApp;
-  const services = {
-    apiUrl,
-    fetch,
-    disk,
-    makeId,
-    clock,
-    scheduler,
-    tokenStore,
-    files,
-    system,
-    billing,
-    TimeControl: TimePicker,
-  };
+  const services = { ...testApp, TimeControl: TimePicker };
 
   function Providers({ children }) {
     return (

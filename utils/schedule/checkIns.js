@@ -1,4 +1,4 @@
-export const isCheckIn = ({ role }) =>
+const isCheckIn = ({ role }) =>
   role === "checkInStart" || role === "checkInEnd";
 
 /** The slots that stand or fall with this one: both ends of a check-in, or the slot alone. */
