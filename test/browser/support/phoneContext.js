@@ -1,14 +1,35 @@
 import { BEFORE_WAKE, TIME_ZONE, parseLocalTime } from "../../helpers/time.js";
 import { APP_URL } from "./addresses.js";
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const MAX_SEED_ATTEMPTS = 3;
 
-export const buildStorageState = (origin, entries) => ({
-  cookies: [],
-  origins: [
-    { origin, localStorage: entries.map(([name, value]) => ({ name, value })) },
-  ],
-});
+/** Creates a context whose localStorage holds `entries`, a list of [key, value]. */
+export async function createSeededContext(browser, entries, contextOptions) {
+  const localStorage = entries.map(([name, value]) => ({ name, value }));
+  const storageState = {
+    cookies: [],
+    origins: [{ origin: contextOptions.baseURL, localStorage }],
+  };
+
+  // Chromium occasionally drops the last writes of a large storageState.
+  for (let attempt = 0; attempt < MAX_SEED_ATTEMPTS; attempt++) {
+    const context = await browser.newContext({
+      viewport: PHONE_VIEWPORT,
+      storageState,
+      ...contextOptions,
+    });
+    const { origins } = await context.storageState();
+    if (
+      origins.flatMap((origin) => origin.localStorage).length === entries.length
+    )
+      return context;
+    await context.close();
+  }
+  throw new Error(
+    `Failed to seed ${entries.length} localStorage entries in ${MAX_SEED_ATTEMPTS} attempts`,
+  );
+}
 
 /** react-native-web has no setting for `fontScale`, so its constant is replaced in the served bundle. */
 const overrideFontScale = (context, fontScale) =>
@@ -46,12 +67,10 @@ export async function createPhoneContext(
   const token = await seedApp?.tokenStore.get();
   if (token) entries.push(["dotwell-dev/token", token]);
 
-  const context = await browser.newContext({
+  const context = await createSeededContext(browser, entries, {
     baseURL,
-    viewport: PHONE_VIEWPORT,
     locale: "en-GB",
     timezoneId: TIME_ZONE,
-    storageState: buildStorageState(baseURL, entries),
     ...contextOptions,
   });
   if (fontScale) await overrideFontScale(context, fontScale);
