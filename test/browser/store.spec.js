@@ -1,3 +1,5 @@
+import { times } from "../../utils/common/collections.js";
+import { buildLifestyle } from "../helpers/builders.js";
 import { launchAppWithPlan } from "../helpers/testApp.js";
 import { API_URL } from "./support/addresses.js";
 import { disconnectNetwork, expect, test } from "./support/fixtures.js";
@@ -38,6 +40,34 @@ test("a tag filters templates and community routines", async ({
     /Strength Foundations/,
     /Living Room Strength/,
   ]);
+});
+
+test("scrolling to the end of the Store loads the next page", async ({
+  homePage: page,
+}) => {
+  // Mocked, since publishing 40 routines would change the Store for the other tests.
+  await page.route(`${API_URL}/lifestyles?*`, (route) => {
+    const pageNumber = route.request().url().includes("cursor=") ? 2 : 1;
+    const lifestyles = times(20, (index) =>
+      buildLifestyle({
+        id: `routine-${pageNumber}-${index}`,
+        title: `From page ${pageNumber}`,
+        dailyItems: 1,
+      }),
+    );
+    return route.fulfill({
+      json: { lifestyles, cursor: pageNumber === 1 ? "0.20" : null },
+    });
+  });
+  await openTab(page, "Store");
+  await getLifestyleCards(page, "Daily Calm").hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(
+      await getLifestyleCards(page, "From page 2").count(),
+    ).toBeGreaterThan(0);
+  }).toPass({ timeout: 30_000 });
 });
 
 test("a template can be adopted offline", async ({ homePage: page }) => {
