@@ -83,6 +83,7 @@ export default defineConfig([
         "error",
         ...NOT_TAKEN,
         "@react-native-async-storage/async-storage",
+        "@shopify/flash-list",
       ],
       "no-unused-vars": [
         "error",
@@ -92,7 +93,10 @@ export default defineConfig([
       "prefer-const": "error",
     },
   },
-  { files: ["storage/disk.js"], rules: { "no-restricted-imports": "off" } },
+  {
+    files: ["storage/disk.js", "components/ui/List.js"],
+    rules: { "no-restricted-imports": "off" },
+  },
   {
     files: ["utils/**"],
     rules: {

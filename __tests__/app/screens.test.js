@@ -139,6 +139,21 @@ if (Platform.OS === "android") {
   });
 }
 
+test("the Store ignores a layout event for a row index that a search removed", async () => {
+  renderApp(await launchAppWithPlan(), "/store");
+  await screen.findByText("Daily Calm");
+  const secondCell = screen.UNSAFE_getByProps({ index: 1 });
+  const handleStaleLayout = secondCell.findByType("View").props.onLayout;
+
+  fireEvent.changeText(
+    screen.getByLabelText("Search lifestyles"),
+    "Weekly Meal Prep",
+  );
+
+  const layoutEvent = { nativeEvent: { layout: { width: 350, height: 120 } } };
+  expect(() => handleStaleLayout(layoutEvent)).not.toThrow();
+});
+
 test("the adoption sheet opens", async () => {
   renderApp(await launchAppWithPlan(), "/lifestyle/daily-calm");
   await pressButton("Adopt");

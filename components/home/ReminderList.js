@@ -1,12 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../src/design/index.js";
-import { Column } from "../ui/index.js";
+import { Column, List } from "../ui/index.js";
 
 // Recycled rows reach a keyboard or screen reader out of order, so all rows mount once the visible ones have.
 const FULL_DRAW_DISTANCE = 30_000;
-const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
 const getSlotId = (slot) => slot.id;
 
@@ -21,15 +19,14 @@ export default function ReminderList({ header, footer, slots, renderRow }) {
     });
 
   return (
-    <FlashList
+    <List
       key={slots.map(getSlotId).join()}
       data={slots}
-      keyExtractor={getSlotId}
+
       renderItem={renderItem}
       drawDistance={drawDistance}
       onLoad={() => setDrawDistance(FULL_DRAW_DISTANCE)}
-      maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
-      contentContainerStyle={styles.content}
+
       ListHeaderComponent={
         <Column gap="lg" style={styles.header}>
           {header}
@@ -45,7 +42,6 @@ export default function ReminderList({ header, footer, slots, renderRow }) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACE.gutter },
   header: { paddingBottom: SPACE.sm },
   footer: { paddingTop: SPACE.lg },
 });

@@ -1,18 +1,21 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { STORE_ORDERS } from "../../constants/options.js";
 import { useLocale } from "../../context/ThemeContext.js";
 import { SPACE } from "../../src/design/index.js";
 import { priceText } from "../../src/i18n/lifestyleText.js";
 import { LifestyleCard } from "../lifestyle/index.js";
-import { Column, Notice, Problem, Segmented, Spinner } from "../ui/index.js";
+import {
+  Column,
+  List,
+  Notice,
+  Problem,
+  Segmented,
+  Spinner,
+} from "../ui/index.js";
 
 const ORDER_ROW = { id: "order row" };
 const DRAW_DISTANCE = 2000;
-const STAY_PUT = { disabled: true };
-
-const idOf = ({ id }) => id;
-const typeOf = (row) => (row === ORDER_ROW ? "order" : "card");
+const getRowType = (row) => (row === ORDER_ROW ? "order" : "card");
 
 export default function StoreList({
   header,
@@ -67,15 +70,12 @@ export default function StoreList({
   );
 
   return (
-    <FlashList
+    <List
       data={rows}
-      keyExtractor={idOf}
-      getItemType={typeOf}
+      getItemType={getRowType}
       renderItem={renderRow}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={STAY_PUT}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+
       ListHeaderComponent={<Column gap="md">{header}</Column>}
       ListFooterComponent={footer}
       onEndReached={more.error ? undefined : more.load}
@@ -84,6 +84,5 @@ export default function StoreList({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACE.gutter },
   row: { paddingTop: SPACE.md },
 });

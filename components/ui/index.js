@@ -16,6 +16,7 @@ export { default as Input } from "./Input.js";
 export { default as Labelled } from "./Labelled.js";
 export { default as LateSheet } from "./LateSheet.js";
 export { default as Line } from "./Line.js";
+export { default as List } from "./List.js";
 export { default as Meter } from "./Meter.js";
 export { default as Notice } from "./Notice.js";
 export { default as NumberRow } from "./NumberRow.js";
