@@ -41,6 +41,7 @@ function tuneUpOffer(app, suggestion, locale) {
       prompt: locale.t("tuneUp.preview"),
       body,
     },
+    applyTitle: locale.t("tuneUp.apply"),
     dismissTitle: locale.t("tuneUp.dismiss"),
     apply: () => applyTuneUp(app, suggestion),
     dismiss: () => dismissTuneUp(app, suggestion),
@@ -60,7 +61,7 @@ export function useOffers(plan, today) {
     ? greetingOffer(app, plan, locale)
     : suggestion && tuneUpOffer(app, suggestion, locale);
   if (!offer) return {};
-  const { change, dismissTitle, apply, dismiss, ...words } = offer;
+  const { change, applyTitle, dismissTitle, apply, dismiss, ...words } = offer;
 
   async function accept() {
     setIsPreviewing(false);
@@ -76,7 +77,9 @@ export function useOffers(plan, today) {
       ...words,
       color: "done",
       actions: [
+        applyTitle && { title: applyTitle, onPress: () => run(accept) },
         change && {
+          kind: "outline",
           title: change.prompt,
           onPress: () => setIsPreviewing(true),
         },

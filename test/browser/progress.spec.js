@@ -1,10 +1,14 @@
-import { launchAppWithHistory } from "../helpers/history.js";
+import {
+  launchAppWithHistory,
+  launchAppWithTuneUp,
+} from "../helpers/history.js";
 import { launchAppWithPlan } from "../helpers/testApp.js";
 import { expect, test } from "./support/fixtures.js";
 import { WITH_DEV_TOOLS, fireNextReminder } from "./support/flows.js";
 import {
   clickButton,
   clickRow,
+  getDialog,
   getReminderRows,
   getScreen,
 } from "./support/locators.js";
@@ -22,12 +26,8 @@ async function openProgressWithPartialDay(openPhone) {
   return page;
 }
 
-async function openHomeWithTuneUp(openPhone) {
-  const chooseAnswer = ({ id }) => (id === "movement.break.1" ? null : DONE);
-  return openPhone({
-    seedApp: await launchAppWithHistory({ dayCount: 14, chooseAnswer }),
-  });
-}
+const openHomeWithTuneUp = async (openPhone) =>
+  openPhone({ seedApp: await launchAppWithTuneUp() });
 
 test("quiet skips the reminders in its period", async ({ openPhone }) => {
   const page = await openPhone({
@@ -105,9 +105,15 @@ test("a tune-up shows its evidence", async ({ openPhone }) => {
   );
 });
 
-test("an applied tune-up can be undone", async ({ openPhone }) => {
+test("a tune-up can be applied from its preview", async ({ openPhone }) => {
   const page = await openHomeWithTuneUp(openPhone);
   await clickButton(page, "Preview");
+  await clickButton(getDialog(page), "Apply");
+  await expect(getReminderRows(page)).toHaveCount(22);
+});
+
+test("a tune-up applied with one tap can be undone", async ({ openPhone }) => {
+  const page = await openHomeWithTuneUp(openPhone);
   await clickButton(page, "Apply");
   await expect(getReminderRows(page)).toHaveCount(22);
   await clickButton(page, "Undo");

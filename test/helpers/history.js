@@ -79,3 +79,11 @@ export async function launchAppWithHistory({
   await openDay(app);
   return app;
 }
+
+/** Fourteen days on which only the 10:00 break was missed, which yields a tune-up. */
+export const launchAppWithTuneUp = () =>
+  launchAppWithHistory({
+    dayCount: 14,
+    chooseAnswer: ({ id }) =>
+      id === "movement.break.1" ? null : { status: "done" },
+  });

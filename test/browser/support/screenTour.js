@@ -7,7 +7,10 @@ import { TEMPLATES } from "../../../constants/templates/index.js";
 import { CATALOGUES } from "../../../src/i18n/catalogues.js";
 import { getBackendServices } from "../../helpers/accounts.js";
 import { buildLifestyleContent } from "../../helpers/builders.js";
-import { launchAppWithHistory } from "../../helpers/history.js";
+import {
+  launchAppWithHistory,
+  launchAppWithTuneUp,
+} from "../../helpers/history.js";
 import { answerFirstSlots, launchAppWithPlan } from "../../helpers/testApp.js";
 import { TODAY } from "../../helpers/time.js";
 import { API_URL } from "./addresses.js";
@@ -118,6 +121,18 @@ async function visitMemberScreens(tour) {
   await tour.inspectScreen(page, "share-page");
 }
 
+async function visitTuneUp({ openPhone, inspectScreen, catalogue, language }) {
+  const seedApp = await launchAppWithTuneUp();
+  await setLanguage(seedApp, language);
+  const page = await openPhone({ seedApp });
+
+  await page.getByText(catalogue.tuneUp.title).waitFor();
+  await inspectScreen(page, "tune-up");
+  await clickButton(page, catalogue.tuneUp.preview);
+  await getDialog(page).waitFor();
+  await inspectScreen(page, "tune-up-preview");
+}
+
 async function visitModeratorScreens({
   openPhone,
   inspectScreen,
@@ -162,5 +177,6 @@ export async function visitAllScreens(
   };
   await visitOnboarding(tour);
   await visitMemberScreens(tour);
+  await visitTuneUp(tour);
   await visitModeratorScreens(tour);
 }
