@@ -29,6 +29,13 @@ export const adoptLifestyle = (app, lifestyle, choice) =>
     return withAdoption(plan, lifestyle, choice, app.clock.now());
   });
 
+/** Replaces the adopted copy of lifestyle `id` with its latest version. */
+export async function updateLifestyle(app, id) {
+  const receipt = lifestyleEntitlement(app.entitlements.get(), id)?.receipt;
+  const lifestyle = await findLifestyle(app, id, receipt);
+  await adoptLifestyle(app, lifestyle, { mode: "update" });
+}
+
 export const removeLifestyle = (app, id, options) =>
   editPlan(app, (plan) => withoutAdoption(plan, id, options));
 

@@ -11,13 +11,12 @@ import {
 import { minuteOfRule } from "../utils/schedule/habitRules.js";
 import { layOutDay } from "../utils/schedule/layout.js";
 import { weekdayOf } from "../utils/time/dates.js";
-import { confirmAndRemoveLifestyle } from "./common/removeLifestyle.js";
 import { useAccess } from "./common/useAccess.js";
 import { useToday } from "./common/useToday.js";
 
 export function useHabits() {
   const app = useApp();
-  const { t, text } = useLocale();
+  const { t } = useLocale();
   const { plan, today } = useToday();
   const { isLocked } = useAccess();
   const { frame, slots } = layOutDay(plan, weekdayOf(today));
@@ -38,12 +37,9 @@ export function useHabits() {
       ...plan.habits.filter(isBaseHabit),
       ...byTime(plan.habits.filter(isCustomHabit)),
     ],
-    lifestyles: plan.lifestyles.map(({ id, title }) => ({
-      id,
-      title: text(title),
-      habits: byTime(habitsOfLifestyle(plan, id)),
-      open: () => router.navigate(`/lifestyle/${id}`),
-      remove: () => confirmAndRemoveLifestyle(app, id).catch(app.report),
+    lifestyles: plan.lifestyles.map((adoption) => ({
+      adoption,
+      habits: byTime(habitsOfLifestyle(plan, adoption.id)),
     })),
     add: () => edit({ id: "new" }),
     listProps: {

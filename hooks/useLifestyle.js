@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useCallback, useEffect } from "react";
 import {
-  adoptLifestyle,
   findLifestyle,
   needsPurchase,
   setCreatorBlocked,
@@ -20,6 +19,7 @@ import {
 import { findAdoption } from "../utils/plan/habits.js";
 import { ask, confirm } from "./common/ask.js";
 import { confirmAndRemoveLifestyle } from "./common/removeLifestyle.js";
+import { confirmAndUpdateLifestyle } from "./common/updateLifestyle.js";
 import { useExits } from "./common/useExits.js";
 import { useLoaded } from "./common/useLoaded.js";
 import { useProducts } from "./common/useProducts.js";
@@ -33,11 +33,6 @@ async function buy(app, lifestyle) {
   )
     return;
   await purchase(app, lifestyleProductId(lifestyle));
-}
-
-async function update(app, lifestyle) {
-  if (await confirm(app, "updateLifestyle", { kind: "main" }))
-    await adoptLifestyle(app, lifestyle, { mode: "update" });
 }
 
 async function report(app, { id }) {
@@ -116,7 +111,10 @@ export function useLifestyle() {
     sheet: adoption.sheet,
     buy: needsPurchase(app, lifestyle) && act(buy),
     adopt: !locked && adoption.open,
-    update: !locked && copy?.version < version && act(update),
+    update:
+      !locked &&
+      copy?.version < version &&
+      (() => run(() => confirmAndUpdateLifestyle(app, id))),
     remove: () => run(() => confirmAndRemoveLifestyle(app, id)),
     share: lifestyle.status === "published" && act(shareLifestyle),
     safety: creator.id !== null &&

@@ -1,4 +1,4 @@
-import { adoptLifestyle } from "../../actions/lifestyles.js";
+import { adoptLifestyle, updateLifestyle } from "../../actions/lifestyles.js";
 import { isLocked } from "../../actions/plan.js";
 import { setPreference } from "../../actions/preferences.js";
 import { purchase, restorePurchases } from "../../actions/purchases.js";
@@ -112,16 +112,40 @@ describe("a subscription", () => {
   });
 });
 
-test("a lifestyle entitlement allows its adoption", async () => {
-  const grantedEntitlements = [
-    { kind: "lifestyle", lifestyleId: PAID_LIFESTYLE.id, expiresAt: null },
-  ];
-  const app = await launchAppWithPlan({
-    billing: createScriptedBilling({ grantedEntitlements }),
+describe("a purchased lifestyle", () => {
+  const { id } = PAID_LIFESTYLE;
+
+  async function launchAppWithPurchase() {
+    const grantedEntitlements = [
+      {
+        kind: "lifestyle",
+        lifestyleId: id,
+        expiresAt: null,
+        receipt: "receipt-1",
+      },
+    ];
+    const app = await launchAppWithPlan({
+      billing: createScriptedBilling({ grantedEntitlements }),
+    });
+    await purchase(app, `tier1:${id}`);
+    return app;
+  }
+
+  test("can be adopted", async () => {
+    const app = await launchAppWithPurchase();
+    await adoptLifestyle(app, PAID_LIFESTYLE, OVERLAY);
+    expect(getPlan(app).lifestyles).toMatchObject([{ id }]);
   });
-  await purchase(app, `tier1:${PAID_LIFESTYLE.id}`);
-  await adoptLifestyle(app, PAID_LIFESTYLE, OVERLAY);
-  expect(getPlan(app).lifestyles).toMatchObject([{ id: PAID_LIFESTYLE.id }]);
+
+  test("is requested with its receipt for an update", async () => {
+    const app = await launchAppWithPurchase();
+    await adoptLifestyle(app, PAID_LIFESTYLE, OVERLAY);
+    const fetchLifestyle = jest
+      .spyOn(app.api, "lifestyle")
+      .mockResolvedValue({ ...PAID_LIFESTYLE, version: 2 });
+    await updateLifestyle(app, id);
+    expect(fetchLifestyle).toHaveBeenCalledWith(id, "receipt-1");
+  });
 });
 
 test("without a Billing service, a purchase is unavailable and grants nothing", async () => {

@@ -1,4 +1,3 @@
-import { Fragment } from "react";
 import { HabitGroup } from "../../components/habits/index.js";
 import {
   Button,
@@ -7,7 +6,30 @@ import {
   Screen,
   SectionTitle,
 } from "../../components/ui/index.js";
+import { useAdoptedLifestyle } from "../../hooks/useAdoptedLifestyle.js";
 import { useHabits } from "../../hooks/useHabits.js";
+
+function AdoptedLifestyle({ adoption, ...groupProps }) {
+  const { t, title, newerVersion, onOpen, onUpdate, onRemove } =
+    useAdoptedLifestyle(adoption);
+
+  return (
+    <>
+      <SectionTitle byUser title={title} />
+      <HabitGroup {...groupProps}>
+        {newerVersion && (
+          <Row
+            strong
+            title={t("lifestyle.update", { version: newerVersion })}
+            onPress={onUpdate}
+          />
+        )}
+        <Row title={t("habits.lifestyleDetails")} onPress={onOpen} />
+        <Row color="danger" title={t("lifestyle.remove")} onPress={onRemove} />
+      </HabitGroup>
+    </>
+  );
+}
 
 export default function Habits() {
   const { t, countToday, own, lifestyles, add, listProps } = useHabits();
@@ -19,18 +41,12 @@ export default function Habits() {
       />
       <HabitGroup {...listProps} habits={own} />
       <Button kind="outline" icon="add" title={t("habits.add")} onPress={add} />
-      {lifestyles.map(({ id, title, habits, open, remove }) => (
-        <Fragment key={id}>
-          <SectionTitle byUser title={title} />
-          <HabitGroup {...listProps} habits={habits}>
-            <Row title={t("habits.lifestyleDetails")} onPress={open} />
-            <Row
-              color="danger"
-              title={t("lifestyle.remove")}
-              onPress={remove}
-            />
-          </HabitGroup>
-        </Fragment>
+      {lifestyles.map((lifestyle) => (
+        <AdoptedLifestyle
+          key={lifestyle.adoption.id}
+          {...lifestyle}
+          {...listProps}
+        />
       ))}
     </Screen>
   );

@@ -1,5 +1,6 @@
+import { adoptLifestyle } from "../../actions/lifestyles.js";
 import { times } from "../../utils/common/collections.js";
-import { buildLifestyle } from "../helpers/builders.js";
+import { buildItem, buildLifestyle } from "../helpers/builders.js";
 import { launchAppWithPlan } from "../helpers/testApp.js";
 import { API_URL } from "./support/addresses.js";
 import { disconnectNetwork, expect, test } from "./support/fixtures.js";
@@ -30,6 +31,22 @@ const openAfterTrial = async (openPhone, path) =>
     localTime: "2027-01-22T06:00",
     path,
   });
+
+/** The plan holds version 1 of a lifestyle. The server has version 2, whose only item is "Stroll". */
+async function openWithOutdatedLifestyle(openPhone) {
+  const seedApp = await launchAppWithPlan();
+  await adoptLifestyle(seedApp, buildLifestyle(), { mode: "overlay" });
+  const page = await openPhone({ seedApp });
+  const latest = buildLifestyle({
+    version: 2,
+    items: [buildItem({ id: "stroll", title: "Stroll" })],
+  });
+  await page.route(`${API_URL}/lifestyles/${latest.id}`, (route) =>
+    route.fulfill({ json: latest }),
+  );
+  await openTab(page, "Habits");
+  return page;
+}
 
 test("a tag filters templates and community routines", async ({
   homePage: page,
@@ -93,6 +110,28 @@ test("adopting again warns that edits to the items are replaced", async ({
   await expect(getDialog(page)).toContainText(
     "will be replaced by the originals",
   );
+});
+
+test("Habits updates an adopted lifestyle to a newer version", async ({
+  openPhone,
+}) => {
+  const page = await openWithOutdatedLifestyle(openPhone);
+  await clickButton(page, "Update to version 2");
+  await clickButton(page, "Update");
+  await expect(getScreen(page)).toContainText("Stroll");
+  await expect(getButton(page, "Update to version 2")).toBeHidden();
+});
+
+test("an adopted lifestyle's page updates it to a newer version", async ({
+  openPhone,
+}) => {
+  const page = await openWithOutdatedLifestyle(openPhone);
+  await clickButton(page, "Details and updates");
+  await expect(getButton(page, "Adopt again")).toBeVisible();
+  await clickButton(page, "Update to version 2");
+  await clickButton(page, "Update");
+  await clickButton(page, "Back");
+  await expect(page.getByRole("switch", { name: "Stroll" })).toBeVisible();
 });
 
 test("removing a lifestyle can re-enable the habits that it replaced", async ({

@@ -25,7 +25,7 @@ export const legal = {
       },
       {
         title: "The Store",
-        body: "Browsing sends your search to the server, which doesn’t keep it. Opening a lifestyle that you bought sends its receipt. What you publish is public, with your creator name. Creators see how many accounts adopted a lifestyle, never which.",
+        body: "Browsing sends your search to the server, which doesn’t keep it. The Habits screen asks it for updates to the lifestyles that you adopted. Opening or updating one that you bought sends its receipt. What you publish is public, with your creator name. Creators see how many accounts adopted a lifestyle, never which.",
       },
       {
         title: "Your choices",

@@ -25,7 +25,7 @@ export const legal = {
       },
       {
         title: "La Tienda",
-        body: "Al explorar, tu búsqueda se envía al servidor, que no la guarda. Al abrir una rutina que compraste, se envía su recibo. Cualquier persona puede ver lo que publicas, junto con tu nombre público. Quien crea una rutina ve cuántas cuentas la adoptaron, pero nunca cuáles.",
+        body: "Al explorar, tu búsqueda se envía al servidor, que no la guarda. La pantalla Hábitos le pide las actualizaciones de las rutinas que adoptaste. Al abrir o actualizar una que compraste, se envía su recibo. Cualquier persona puede ver lo que publicas, junto con tu nombre público. Quien crea una rutina ve cuántas cuentas la adoptaron, pero nunca cuáles.",
       },
       {
         title: "Tus opciones",

@@ -25,7 +25,7 @@ export const legal = {
       },
       {
         title: "La Boutique",
-        body: "Quand vous parcourez la Boutique, votre recherche est envoyée au serveur, qui ne la conserve pas. Quand vous ouvrez une routine achetée, son reçu est envoyé. Ce que vous publiez est visible par tout le monde, avec votre nom public. Les créateurs voient combien de comptes ont adopté une routine, jamais lesquels.",
+        body: "Quand vous parcourez la Boutique, votre recherche est envoyée au serveur, qui ne la conserve pas. L’écran Habitudes lui demande les mises à jour des routines que vous avez adoptées. Quand vous ouvrez ou mettez à jour une routine achetée, son reçu est envoyé. Ce que vous publiez est visible par tout le monde, avec votre nom public. Les créateurs voient combien de comptes ont adopté une routine, jamais lesquels.",
       },
       {
         title: "Vos choix",
