@@ -3,6 +3,7 @@ import {
   Button,
   CheckRow,
   ChoiceCards,
+  Deferred,
   Group,
   LateSheet,
   Notice,
@@ -72,7 +73,9 @@ export default function AdoptSheet({
           />
         </Group>
       )}
-      <AdoptionPreview {...preview} />
+      <Deferred>
+        <AdoptionPreview {...preview} />
+      </Deferred>
     </LateSheet>
   );
 }
