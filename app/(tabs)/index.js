@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import {
   NextCard,
   OfferPreview,
@@ -32,7 +33,9 @@ function TodaySummary({ onOpen, onToggle }) {
   );
 }
 
-function TodayRow({ slot, ...rowProps }) {
+function TodayRow({ slot: latestSlot, ...rowProps }) {
+  // A plan edit replaces every slot. Deferring them lets the screen that made the edit paint first.
+  const slot = useDeferredValue(latestSlot);
   const { status, note } = useSlotStatus(slot);
   return (
     <ReminderRow

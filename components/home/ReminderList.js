@@ -6,7 +6,8 @@ import { Column, List } from "../ui/index.js";
 // Recycled rows reach a keyboard or screen reader out of order, so all rows mount once the visible ones have.
 const FULL_DRAW_DISTANCE = 30_000;
 
-const getSlotId = (slot) => slot.id;
+// Keyed by slot id, cells would also leave that order when a plan edit moves or adds slots.
+const getIndexKey = (_slot, index) => String(index);
 
 /** `renderRow` is called with { slot, isFirst, isLast }. */
 export default function ReminderList({ header, footer, slots, renderRow }) {
@@ -20,8 +21,8 @@ export default function ReminderList({ header, footer, slots, renderRow }) {
 
   return (
     <List
-      key={slots.map(getSlotId).join()}
       data={slots}
+      keyExtractor={getIndexKey}
 
       renderItem={renderItem}
       drawDistance={drawDistance}

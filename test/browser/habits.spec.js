@@ -150,3 +150,18 @@ test("retaking the quiz updates the plan", async ({ homePage: page }) => {
   await openTab(page, "Today");
   await expect(getReminderRows(page, "Wake up")).toContainText("08:00");
 });
+
+test("after an edit adds slots, Home's rows are in time order for a screen reader", async ({
+  homePage: page,
+}) => {
+  await openHabitEditor(page, "Movement");
+  await getField(page, "Break every").fill("30");
+  await saveAndOpenHome(page);
+
+  await expect(async () => {
+    const rowTexts = await getReminderRows(page).allTextContents();
+    const rowTimes = rowTexts.map((rowText) => rowText.slice(0, 5));
+    expect(rowTimes).toHaveLength(31);
+    expect(rowTimes).toEqual(rowTimes.toSorted());
+  }).toPass({ timeout: 15_000 });
+});
