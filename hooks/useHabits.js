@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useCallback } from "react";
 import { editSchedule } from "../actions/plan.js";
 import { useApp } from "../context/AppContext.js";
 import { useLocale } from "../context/ThemeContext.js";
@@ -27,8 +28,17 @@ export function useHabits() {
         minuteOfRule(frame, first.params.rule) -
         minuteOfRule(frame, second.params.rule),
     );
-  const edit = ({ id }) =>
-    router.navigate(isLocked ? "/paywall" : `/habit/${id}`);
+  const editHabit = useCallback(
+    ({ id }) => router.navigate(isLocked ? "/paywall" : `/habit/${id}`),
+    [isLocked],
+  );
+  const switchHabit = useCallback(
+    ({ id }, enabled) =>
+      editSchedule(app, (currentPlan) =>
+        withHabitFields(currentPlan, [id], { enabled }),
+      ).catch(app.report),
+    [app],
+  );
 
   return {
     t,
@@ -41,14 +51,7 @@ export function useHabits() {
       adoption,
       habits: byTime(habitsOfLifestyle(plan, adoption.id)),
     })),
-    add: () => edit({ id: "new" }),
-    listProps: {
-      plan,
-      onEdit: edit,
-      onSwitch: ({ id }, enabled) =>
-        editSchedule(app, (current) =>
-          withHabitFields(current, [id], { enabled }),
-        ).catch(app.report),
-    },
+    add: () => editHabit({ id: "new" }),
+    listProps: { plan, onEdit: editHabit, onSwitch: switchHabit },
   };
 }
