@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { launchAppWithHistory } from "../helpers/history.js";
 import { expect, test } from "./support/fixtures.js";
+import { selectBackupFile } from "./support/flows.js";
 import {
   clickButton,
   clickRow,
@@ -20,18 +21,6 @@ async function downloadFile(page, rowTitle) {
     clickRow(page, rowTitle),
   ]);
   return readFileSync(await download.path());
-}
-
-async function selectBackupFile(page, buffer) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    clickRow(page, "Restore backup"),
-  ]);
-  await fileChooser.setFiles({
-    name: "backup.json",
-    mimeType: "application/json",
-    buffer,
-  });
 }
 
 test("an exported backup restores on a new phone after a preview", async ({

@@ -43,11 +43,15 @@ export async function adoptOpenLifestyle(page, mode = "Overlay") {
   await expect(getHeading(page, "Today")).toBeVisible();
 }
 
-export async function submitSignInForm(page, email) {
+export async function fillSignInForm(page, email) {
   await getField(page, "Email").fill(email);
   await clickButton(page, "Send code");
   await expect(getField(page, "Code")).toBeVisible();
   await getField(page, "Code").fill(await devBackend.readLatestCode(email));
+}
+
+export async function submitSignInForm(page, email) {
+  await fillSignInForm(page, email);
   await clickButton(page, "Sign in");
 }
 
@@ -66,6 +70,18 @@ export async function signInFromAccountTab(page, email) {
   await clickButton(page, "Sign in");
   await submitSignInForm(page, email);
   await waitForSync(page);
+}
+
+export async function selectBackupFile(page, buffer) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    clickRow(page, "Restore backup"),
+  ]);
+  await fileChooser.setFiles({
+    name: "backup.json",
+    mimeType: "application/json",
+    buffer,
+  });
 }
 
 /** Needs WITH_DEV_TOOLS. Returns the notification banner. */
