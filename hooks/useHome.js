@@ -9,6 +9,7 @@ import { doneEarlier } from "../utils/progress/agenda.js";
 import { isDone } from "../utils/progress/dayLog.js";
 import { timetableOn } from "../utils/schedule/timetable.js";
 import { reminderHref } from "./common/navigation.js";
+import { useFocusedValue } from "./common/useFocusedValue.js";
 import { useToday } from "./common/useToday.js";
 
 const openReminder = ({ date, id }) =>
@@ -17,6 +18,8 @@ const openReminder = ({ date, id }) =>
 export function useHome() {
   const app = useApp();
   const { plan, today, moment } = useToday();
+  // Home stays mounted behind other screens, whose plan edits would otherwise re-render every row.
+  const { slots } = useFocusedValue(timetableOn(plan, today, moment.timeZone));
 
   useEffect(() => {
     const pendingHref = app.pendingLink.get();
@@ -34,7 +37,7 @@ export function useHome() {
 
   return {
     today,
-    slots: timetableOn(plan, today, moment.timeZone).slots,
+    slots,
     handlers: { onOpen: openReminder, onToggle: toggleReminder },
   };
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { memo } from "react";
 import {
   NextCard,
   OfferPreview,
@@ -33,9 +33,7 @@ function TodaySummary({ onOpen, onToggle }) {
   );
 }
 
-function TodayRow({ slot: latestSlot, ...rowProps }) {
-  // A plan edit replaces every slot. Deferring them lets the screen that made the edit paint first.
-  const slot = useDeferredValue(latestSlot);
+function TodayRow({ slot, ...rowProps }) {
   const { status, note } = useSlotStatus(slot);
   return (
     <ReminderRow
@@ -60,9 +58,8 @@ function DoneEarlier({ today, slots, onToggle }) {
   );
 }
 
-export default function Home() {
-  const { today, slots, handlers } = useHome();
-  const list = (
+const TodayList = memo(function TodayList({ today, slots, ...handlers }) {
+  return (
     <ReminderList
       slots={slots}
       header={<TodaySummary {...handlers} />}
@@ -70,6 +67,10 @@ export default function Home() {
       footer={<DoneEarlier today={today} slots={slots} {...handlers} />}
     />
   );
+});
 
+export default function Home() {
+  const { today, slots, handlers } = useHome();
+  const list = <TodayList today={today} slots={slots} {...handlers} />;
   return <Screen isTab list={list} />;
 }
